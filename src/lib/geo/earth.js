@@ -1,0 +1,2 @@
+export const EARTH_RADIUS_KM = 6371;
+export const KM_PER_DEGREE = (EARTH_RADIUS_KM * Math.PI) / 180;

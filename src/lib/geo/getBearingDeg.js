@@ -1,0 +1,1 @@
+export { getGreatCircleBearing as default } from "geolib";
