@@ -43,14 +43,15 @@ function getRetryAfterMs({ status, headers }, nowMs) {
 
 function classifyResponse(response, nowMs) {
   const { status, body } = response;
-  if (status === 200) return { status: "sent" };
+  if (status === 200 && body) return { status: "sent" };
 
   const errorCode = getErrorCode(body);
   const reason = `FCM responded with HTTP ${status} ${errorCode}`;
   // No status alone proves an invalid token: a wrong project also gives 404.
   if (errorCode === "UNREGISTERED") return { status: "invalidToken", reason };
   if (errorCode === "SENDER_ID_MISMATCH") return { status: "rejected", reason };
-  if (status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)) {
+  // A body that is not JSON comes from a proxy, not from FCM.
+  if (!body || status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)) {
     const retryAfterMs = getRetryAfterMs(response, nowMs);
     return { status: "retry", retryAfterMs, reason };
   }

@@ -2,7 +2,6 @@ function parseJsonBody(text) {
   try {
     return JSON.parse(text);
   } catch {
-    // A load balancer's error page is HTML; the status is enough to act on.
     return null;
   }
 }

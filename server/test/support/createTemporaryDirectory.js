@@ -1,0 +1,12 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { onTestFinished } from "vitest";
+
+/** Creates a directory that is removed when the current test ends. */
+export default function createTemporaryDirectory() {
+  const directory = mkdtempSync(join(tmpdir(), "nearbolt-"));
+  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
