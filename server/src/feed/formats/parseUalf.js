@@ -14,7 +14,7 @@ function* iterateLines(text) {
 // has no line terminator.
 async function hasPartialLastRecord(text) {
   const tail = text.slice(-MAX_LINE_LENGTH);
-  const lastLine = tail.slice(tail.lastIndexOf("\n") + 1);
+  const lastLine = tail.split(/[\r\n]/).at(-1);
   const result = await parseRecords(iterateLines(lastLine), parseUalfRecord);
   return result.rejectedCount > 0;
 }

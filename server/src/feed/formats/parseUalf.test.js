@@ -9,6 +9,7 @@ const RECORD = formatUalf([buildFeedStrike()]).trim();
 describe("parseUalf", () => {
   it.each([
     ["CRLF line endings", `${RECORD}\r\n${RECORD}\r\n`],
+    ["CR line endings", `${RECORD}\r${RECORD}\r`],
     ["blank lines", `\n${RECORD}\n \n\n${RECORD}\n\n`],
     ["no final line terminator", `${RECORD}\n${RECORD}`],
   ])("accepts %s", async (_, text) => {
