@@ -57,6 +57,9 @@ export default function createGazetteerRepository(database) {
   const selectStreetLines = database.prepare(`
     SELECT name, coordinates FROM street_lines
     JOIN features ON features.id = street_id WHERE ${INTERSECTS_BBOX}`);
+  const selectState = database.prepare(
+    "SELECT 1 FROM us_states WHERE search_name = ?",
+  );
   const selectAttributions = database
     .prepare("SELECT text FROM attributions ORDER BY rowid")
     .pluck();
@@ -82,6 +85,8 @@ export default function createGazetteerRepository(database) {
       splitAtAntimeridian(bbox)
         .flatMap((part) => selectStreetLines.all(part))
         .map((row) => ({ ...row, coordinates: JSON.parse(row.coordinates) })),
+
+    isUsStateName: (searchName) => Boolean(selectState.get(searchName)),
 
     getAttributions: () => selectAttributions.all(),
   };

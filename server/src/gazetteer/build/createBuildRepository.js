@@ -70,6 +70,9 @@ export default function createBuildRepository() {
     ON CONFLICT DO UPDATE
     SET is_exact = 1, house_number = @houseNumber, lat = @lat, lon = @lon
     WHERE excluded.is_exact > is_exact`);
+  const insertState = database.prepare(
+    "INSERT OR IGNORE INTO us_states VALUES (?)",
+  );
   const insertAttribution = database.prepare(
     "INSERT OR IGNORE INTO attributions VALUES (?)",
   );
@@ -85,7 +88,10 @@ export default function createBuildRepository() {
       insertLocalityBounds.run(addFeature("locality", locality), locality);
     },
 
-    addPostcode: (postcode) => addFeature("postcode", postcode),
+    addPostcode(postcode) {
+      addFeature("postcode", postcode);
+      insertState.run(getSearchText(postcode.stateName));
+    },
 
     findStreetId: (key) => selectStreetId.get(key),
 

@@ -12,6 +12,7 @@ export default function* readPostcodes() {
     const state = describeRegion({ countryCode: "US", stateCode, stateName });
     yield {
       name: zipCode,
+      stateName,
       region: `${placeName}, ${state.region}`,
       searchContext: `${getSearchText(placeName)} ${state.searchContext}`,
       lat: record.latitude,

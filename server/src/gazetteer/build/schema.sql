@@ -41,4 +41,6 @@ CREATE TABLE addresses (
   PRIMARY KEY (street_id, search_number)
 ) WITHOUT ROWID;
 
+CREATE TABLE us_states (search_name TEXT PRIMARY KEY) WITHOUT ROWID;
+
 CREATE TABLE attributions (text TEXT NOT NULL UNIQUE);

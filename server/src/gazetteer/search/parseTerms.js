@@ -47,6 +47,11 @@ function createTerm({ word, isAfterComma }, index, words) {
   return { ...term, prefix: word, tokens };
 }
 
+/** Returns the `searchName` of a feature that `terms` name exactly. */
+export function getSearchName(terms) {
+  return terms.map(({ token }) => token).join(" ");
+}
+
 /** @returns {Term[]} One term for each word of `query`. */
 export default function parseTerms(query) {
   return query

@@ -1,3 +1,4 @@
+import { getSearchName } from "./parseTerms.js";
 import searchFeatures from "./searchFeatures.js";
 
 /** State and country codes are also the names of unrelated towns. */
@@ -11,19 +12,28 @@ function isDistinctive({ token, isGeneric }) {
   return !isGeneric && !REGION_CODE.test(token);
 }
 
+/** Returns true when `terms`, up to the next comma, name a US state. */
+function isUsState(repository, terms) {
+  const commaIndex = terms.findIndex(
+    (term, index) => index > 0 && term.isAfterComma,
+  );
+  const nameTerms = commaIndex < 0 ? terms : terms.slice(0, commaIndex);
+  return repository.isUsStateName(getSearchName(nameTerms));
+}
+
 /** Returns the endings of `terms` that may be a town, longest first: "5 Oak St, Tampa, FL". */
-function getTrailingSpans(terms) {
-  const firstCommaIndex = terms.findIndex(({ isAfterComma }) => isAfterComma);
+function getTrailingSpans(repository, terms) {
   const spans = [];
   for (let index = 1; index < terms.length; index += 1) {
     const { isAfterComma } = terms[index];
     const isAfterStreet =
       terms[index - 1].hasDigit || terms[index - 1].isGeneric;
-    // In "5 Oak St, Unknown Town, New York" the rest is a state, not a city.
-    if (isAfterComma && index > firstCommaIndex && !isAfterStreet) break;
+    const spanTerms = terms.slice(index).filter(({ hasDigit }) => !hasDigit);
+    // "5 Oak St, New York" ends in a city; "Unknown Town, New York" ends in a state.
+    if (!isAfterStreet && isUsState(repository, spanTerms)) break;
 
     spans.push({
-      terms: terms.slice(index).filter(({ hasDigit }) => !hasDigit),
+      terms: spanTerms,
       minScore: isAfterComma || isAfterStreet ? 0 : MIN_UNDELIMITED_SCORE,
     });
   }
@@ -50,7 +60,10 @@ export default function searchEmbeddedLocality(
   repository,
   { terms, position },
 ) {
-  const spans = [...getTrailingSpans(terms), ...getLeadingSpans(terms)];
+  const spans = [
+    ...getTrailingSpans(repository, terms),
+    ...getLeadingSpans(terms),
+  ];
   for (const span of spans) {
     if (!span.terms.some(isDistinctive)) continue;
 

@@ -1,5 +1,6 @@
 import { CANDIDATE_LIMIT } from "../createGazetteerRepository.js";
 import { getCellBlocks } from "../searchCells.js";
+import { getSearchName } from "./parseTerms.js";
 import rankFeatures from "./rankFeatures.js";
 
 /**
@@ -11,7 +12,7 @@ function findCandidates(repository, { terms, position, kind }) {
   const mostPopulous = repository.findFeaturesByTerms(criteria);
   if (mostPopulous.length < CANDIDATE_LIMIT) return mostPopulous;
 
-  const searchName = terms.map(({ token }) => token).join(" ");
+  const searchName = getSearchName(terms);
   const cellBlocks = position ? getCellBlocks(position) : [];
   const candidates = [
     ...mostPopulous,
