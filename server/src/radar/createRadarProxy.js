@@ -1,11 +1,12 @@
 import { LRUCache } from "lru-cache";
 import HttpError from "../http/HttpError.js";
+import { MINUTE_MS } from "../time/durations.js";
 import createRadarRouter from "./createRadarRouter.js";
 import createTileLoader from "./createTileLoader.js";
 import { magnifyTile } from "./tileImages.js";
 import { getAncestorTile } from "./tiles.js";
 
-const FRAME_DURATION_MS = 5 * 60 * 1000;
+const FRAME_DURATION_MS = 5 * MINUTE_MS;
 const DEFAULT_TIMEOUT_MS = 8000;
 const DEFAULT_CACHE_SIZE_BYTES = 64 * 1024 * 1024;
 /** About 150 m a pixel, finer than weather radar. Deeper tiles are magnified from this zoom. */
