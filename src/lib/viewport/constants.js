@@ -1,0 +1,1 @@
+export const NO_PADDING = { top: 0, bottom: 0 };

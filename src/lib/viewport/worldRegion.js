@@ -1,0 +1,9 @@
+/**
+ * A portrait map shows under half of the longitudes at its minimum zoom.
+ * Centred on the Atlantic, that half holds four continents.
+ *
+ * @type {import("./types").Region}
+ */
+export const WORLD_REGION = { lat: 0, lon: -35, latDelta: 140, lonDelta: 360 };
+
+export default WORLD_REGION;
