@@ -1,0 +1,9 @@
+import { AGE_BANDS } from "~/lib/symbols/ageBands";
+
+const OLDEST_BAND = AGE_BANDS[AGE_BANDS.length - 1];
+
+/** Returns the band of `strike`; an age outside all bands gets the nearest. */
+export default function getAgeBand(strike, nowMs) {
+  const ageMin = (nowMs - strike.timeMs) / 60_000;
+  return AGE_BANDS.find((band) => ageMin < band.toMin) ?? OLDEST_BAND;
+}
