@@ -1,0 +1,122 @@
+import { getNeighborhood } from "~/lib/markers/createGrid";
+import isNewer from "~/lib/markers/isNewer";
+import { COUNT_TIERS } from "~/lib/symbols/constants";
+import getAgeBand from "~/lib/symbols/getAgeBand";
+
+const MIN_CLUSTER_COUNT = COUNT_TIERS[0].minCount;
+
+// Radii are in cells. With cells of 10 dp, the largest count circle covers no
+// cell beyond COVERED_RADIUS, and centres beyond CLUSTER_RADIUS do not overlap.
+const ADJACENT_RADIUS = 1.5;
+const COVERED_RADIUS = 2.3;
+const CLUSTER_RADIUS = 3.9;
+
+const ADJACENT_NEIGHBORHOOD = getNeighborhood(ADJACENT_RADIUS);
+const CLUSTER_NEIGHBORHOOD = getNeighborhood(CLUSTER_RADIUS);
+
+const isCrowded = (cell) => cell.adjacentCount >= MIN_CLUSTER_COUNT;
+
+function createCell(index, point) {
+  return {
+    index,
+    points: [],
+    newestPoint: point,
+    adjacentCount: 0,
+    cluster: null,
+    clusterDistance: Infinity,
+  };
+}
+
+/** `adjacentCount` counts the strikes in a cell and the eight around it. */
+function groupByCell(points, grid) {
+  const cells = new Map();
+  for (const point of points) {
+    const index = grid.getCellIndex(point);
+    if (!cells.has(index)) cells.set(index, createCell(index, point));
+    const cell = cells.get(index);
+    cell.points.push(point);
+    if (isNewer(point.strike, cell.newestPoint.strike))
+      cell.newestPoint = point;
+  }
+
+  for (const cell of cells.values()) {
+    for (const { offset } of ADJACENT_NEIGHBORHOOD) {
+      cell.adjacentCount += cells.get(cell.index + offset)?.points.length ?? 0;
+    }
+  }
+  return cells;
+}
+
+/**
+ * Returns the crowded cells, densest first. Densities are compared as powers
+ * of two and ties are broken by hash, so a change in one cell seldom reorders
+ * the list and moves only nearby clusters.
+ */
+function rankCrowdedCells(cells, grid) {
+  return [...cells.values()]
+    .filter(isCrowded)
+    .map((cell) => ({
+      cell,
+      level: Math.floor(Math.log2(cell.adjacentCount / MIN_CLUSTER_COUNT)),
+      hash: grid.getCellHash(cell.index),
+    }))
+    .sort((a, b) => b.level - a.level || a.hash - b.hash)
+    .map(({ cell }) => cell);
+}
+
+/** Chooses the cluster centres and links each cell to the nearest in range. */
+function createClusters(cells, grid) {
+  const clusters = [];
+  for (const centerCell of rankCrowdedCells(cells, grid)) {
+    if (centerCell.cluster) continue;
+
+    const cluster = {
+      ...grid.getCellCenter(centerCell.index),
+      count: 0,
+      newestStrike: centerCell.newestPoint.strike,
+    };
+    clusters.push(cluster);
+    for (const { offset, distance } of CLUSTER_NEIGHBORHOOD) {
+      const cell = cells.get(centerCell.index + offset);
+      if (cell && distance < cell.clusterDistance) {
+        cell.cluster = cluster;
+        cell.clusterDistance = distance;
+      }
+    }
+  }
+  return clusters;
+}
+
+/** Returns the points of `cell` that its cluster does not count. */
+function getSinglePoints(cell, nowMs) {
+  if (cell.clusterDistance <= COVERED_RADIUS) return [];
+  if (!isCrowded(cell)) return cell.points;
+
+  // The gap between two count circles must not look free of fresh strikes.
+  const isFresh = getAgeBand(cell.newestPoint.strike, nowMs).index === 0;
+  return isFresh ? [cell.newestPoint] : [];
+}
+
+/**
+ * Merges crowded points into clusters of 10 or more. Every point is either
+ * counted by one cluster or returned in `singlePoints`.
+ */
+export default function clusterPoints(points, grid, nowMs) {
+  const cells = groupByCell(points, grid);
+  const clusters = createClusters(cells, grid);
+
+  const singlePoints = [];
+  for (const cell of cells.values()) {
+    const cellSinglePoints = getSinglePoints(cell, nowMs);
+    singlePoints.push(...cellSinglePoints);
+
+    const mergedCount = cell.points.length - cellSinglePoints.length;
+    if (mergedCount === 0) continue;
+    const { cluster, newestPoint } = cell;
+    cluster.count += mergedCount;
+    if (isNewer(newestPoint.strike, cluster.newestStrike)) {
+      cluster.newestStrike = newestPoint.strike;
+    }
+  }
+  return { clusters, singlePoints };
+}
