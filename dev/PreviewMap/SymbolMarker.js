@@ -1,0 +1,57 @@
+import { Asset } from "expo-asset";
+import { Icon } from "leaflet";
+import { memo } from "react";
+import { Marker, Popup } from "react-leaflet";
+
+import SYMBOLS from "~/assets/symbols";
+
+// Leaflet adds a marker's y in pixels to its z-index.
+const Z_INDEX_STEP = 100_000;
+
+const SymbolIcon = Icon.extend({
+  createIcon(previousElement) {
+    const element = Icon.prototype.createIcon.call(this, previousElement);
+    element.dataset.testid = `marker-${this.options.symbol}`;
+    return element;
+  },
+});
+
+function createIcon(symbol) {
+  const { image, sizeDp, anchor } = SYMBOLS[symbol];
+  return new SymbolIcon({
+    symbol,
+    iconUrl: Asset.fromModule(image).uri,
+    iconSize: [sizeDp, sizeDp],
+    iconAnchor: [anchor.x * sizeDp, anchor.y * sizeDp],
+    popupAnchor: [0, -anchor.y * sizeDp],
+  });
+}
+
+function SymbolMarker({
+  lat,
+  lon,
+  unwrappedLon,
+  symbol,
+  zIndex,
+  title,
+  onPress,
+}) {
+  return (
+    <Marker
+      position={[lat, unwrappedLon]}
+      icon={createIcon(symbol)}
+      zIndexOffset={zIndex * Z_INDEX_STEP}
+      alt={title ?? ""}
+      keyboard={false}
+      eventHandlers={{ click: () => onPress({ lat, lon }) }}
+    >
+      {title && (
+        <Popup closeButton={false} autoPan={false} minWidth={0}>
+          {title}
+        </Popup>
+      )}
+    </Marker>
+  );
+}
+
+export default memo(SymbolMarker);
