@@ -36,6 +36,22 @@ function classifyResponse({ status, response, error }) {
   return { status: "rejected", reason };
 }
 
+function openConnection(providerOptions) {
+  const socketController = new AbortController();
+  const provider = new apn.Provider({
+    ...providerOptions,
+    signal: socketController.signal,
+  });
+  return {
+    provider,
+    // `shutdown` alone waits for the peer, so a dead socket would stay open.
+    destroy() {
+      provider.shutdown();
+      socketController.abort();
+    },
+  };
+}
+
 /** Sends to the Apple Push Notification service over one HTTP/2 connection. */
 export default function createApnsSender({ config, timeoutMs }) {
   const { keyFile, keyId, teamId, topic } = config;
@@ -48,21 +64,22 @@ export default function createApnsSender({ config, timeoutMs }) {
     // The library's own retries have no delay between them.
     connectionRetryLimit: 0,
   };
-  let provider = new apn.Provider(providerOptions);
+  let connection = openConnection(providerOptions);
   let isClosed = false;
 
   // A provider keeps using a connection that has stopped responding until the
   // operating system closes it, which can take longer than an alert lives.
-  function replaceProvider(failedProvider) {
-    if (isClosed || provider !== failedProvider) return;
-    provider = new apn.Provider(providerOptions);
-    failedProvider.shutdown();
+  function replaceConnection(failedConnection) {
+    if (isClosed || connection !== failedConnection) return;
+    connection = openConnection(providerOptions);
+    // Its other requests may still succeed.
+    setTimeout(failedConnection.destroy, timeoutMs).unref();
   }
 
   return {
     async sendPush(message) {
-      const currentProvider = provider;
-      const { failed } = await currentProvider.send(
+      const currentConnection = connection;
+      const { failed } = await currentConnection.provider.send(
         buildNotification(message, topic),
         encodeURIComponent(message.token),
       );
@@ -70,7 +87,7 @@ export default function createApnsSender({ config, timeoutMs }) {
       if (!failure) return { status: "sent" };
       if (Number.isInteger(failure.status)) return classifyResponse(failure);
 
-      replaceProvider(currentProvider);
+      replaceConnection(currentConnection);
       const error = failure.error ?? failure;
       return {
         status: "retry",
@@ -80,7 +97,7 @@ export default function createApnsSender({ config, timeoutMs }) {
 
     close() {
       isClosed = true;
-      provider.shutdown();
+      connection.destroy();
     },
   };
 }

@@ -1,26 +1,16 @@
-import { readFileSync } from "node:fs";
 import http2 from "node:http2";
 import { createServer } from "node:net";
 
 import { jwtVerify } from "jose";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 
 import buildPushMessage from "../../test/support/buildPushMessage.js";
 import startLoopbackServer from "../../test/support/startLoopbackServer.js";
 import startMockApns, {
   createApnsErrorHandler,
 } from "../../test/support/startMockApns.js";
+import trustCertificate from "../../test/support/trustCertificate.js";
 import createApnsSender from "./createApnsSender.js";
-
-// NODE_EXTRA_CA_CERTS is read only when a process starts.
-function trustCertificate(certificateFile) {
-  const { connect } = http2;
-  const ca = readFileSync(certificateFile);
-  const spy = vi
-    .spyOn(http2, "connect")
-    .mockImplementation((url, options) => connect(url, { ...options, ca }));
-  onTestFinished(() => spy.mockRestore());
-}
 
 function createSender(config, timeoutMs = 25_000) {
   const sender = createApnsSender({ config, timeoutMs });
