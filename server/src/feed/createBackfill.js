@@ -1,19 +1,15 @@
-import {
-  millisecondsInHour,
-  millisecondsInMinute,
-  millisecondsInWeek,
-} from "date-fns/constants";
-
+import { STRIKE_RETENTION_MS } from "../strikes/constants.js";
+import { HOUR_MS, MINUTE_MS } from "../time/durations.js";
 import ingestTimeRange from "./ingestTimeRange.js";
 
-const MAX_RETRY_DELAY_MS = 10 * millisecondsInMinute;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 async function fillNewestGapHour(context) {
   const { clock, ingestTarget } = context;
-  const gap = ingestTarget.findNewestGap(clock.now() - millisecondsInWeek);
+  const gap = ingestTarget.findNewestGap(clock.now() - STRIKE_RETENTION_MS);
   if (!gap) return;
 
-  const startMs = Math.max(gap.startMs, gap.endMs - millisecondsInHour);
+  const startMs = Math.max(gap.startMs, gap.endMs - HOUR_MS);
   await ingestTimeRange(context, { startMs, endMs: gap.endMs });
   ingestTarget.addCoverage(startMs, gap.endMs);
 }

@@ -1,14 +1,10 @@
 import { describe, expect, it } from "vitest";
 
-import {
-  buildFeedContext,
-  MINUTE_MS,
-  NOW_MS,
-} from "../../test/support/feedBuilders.js";
+import { buildFeedContext, NOW_MS } from "../../test/support/feedBuilders.js";
 import startMockHttpFeed from "../../test/support/startMockHttpFeed.js";
+import { HOUR_MS, MINUTE_MS } from "../time/durations.js";
 import createBackfill from "./createBackfill.js";
 
-const HOUR_MS = 60 * MINUTE_MS;
 const GAP_END_MS = NOW_MS - HOUR_MS;
 
 async function setUpBackfill({ gapMs = 5 * HOUR_MS } = {}) {

@@ -4,13 +4,13 @@ import {
   buildFeedContext,
   buildFeedStrike,
   getStoredStrikes,
-  MINUTE_MS,
   NOW_MS,
 } from "../../test/support/feedBuilders.js";
 import { formatUalf } from "../../test/support/formatFeed.js";
 import startMockHttpFeed from "../../test/support/startMockHttpFeed.js";
 import startMockTcpFeed from "../../test/support/startMockTcpFeed.js";
 import waitUntil from "../../test/support/waitUntil.js";
+import { MINUTE_MS } from "../time/durations.js";
 import createFeedSource from "./createFeedSource.js";
 
 const RECORD = formatUalf([buildFeedStrike()]);

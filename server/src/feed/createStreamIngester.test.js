@@ -4,10 +4,10 @@ import {
   buildFeedContext,
   buildFeedStrike,
   getStoredStrikes,
-  MINUTE_MS,
   NOW_MS,
 } from "../../test/support/feedBuilders.js";
 import { formatUalf } from "../../test/support/formatFeed.js";
+import { MINUTE_MS } from "../time/durations.js";
 import createStreamIngester from "./createStreamIngester.js";
 
 function getTimeMs(minute) {

@@ -1,11 +1,10 @@
-import { millisecondsInMinute } from "date-fns/constants";
-
+import { MINUTE_MS } from "../time/durations.js";
 import ingestTimeRange from "./ingestTimeRange.js";
 
 // Strikes that the source publishes late fall inside the overlap.
-const OVERLAP_MS = 10 * millisecondsInMinute;
+const OVERLAP_MS = 10 * MINUTE_MS;
 // After a long outage the last hour comes first; the backfill does the rest.
-const MAX_LOOKBACK_MS = 60 * millisecondsInMinute;
+const MAX_LOOKBACK_MS = 60 * MINUTE_MS;
 
 /** Ingests the most recent strikes once and extends the coverage. */
 export default async function pollFeed(context) {

@@ -6,11 +6,11 @@ import {
   buildFeedContext,
   buildFeedStrike,
   getStoredStrikes,
-  MINUTE_MS,
   NOW_MS,
 } from "../../test/support/feedBuilders.js";
 import { formatUalf } from "../../test/support/formatFeed.js";
 import startMockHttpFeed from "../../test/support/startMockHttpFeed.js";
+import { MINUTE_MS } from "../time/durations.js";
 import { MAX_RESPONSE_BYTES } from "./limits.js";
 import pollFeed from "./pollFeed.js";
 

@@ -1,7 +1,8 @@
 import pino from "pino";
 import { vi } from "vitest";
 
-export const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "../../src/time/durations.js";
+
 export const NOW_MS = Date.parse("2025-06-01T14:05:00Z");
 
 export function buildFeedStrike(overrides) {
