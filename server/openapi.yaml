@@ -432,7 +432,7 @@ components:
           description: All strikes in `bbox` within `sinceMin`, also in an incremental or sampled response.
         isSampled:
           type: boolean
-          description: True above 10,000 strikes. `strikes` then holds the 1,000 strongest of each type and polarity, plus the newest of each cell of a grid over the strikes, and `cursor` is null.
+          description: True above 10,000 strikes. `strikes` then holds the 1,000 strongest of each type and polarity, plus the newest of each cell of a grid over `bbox`, and `cursor` is null.
         isIncremental:
           type: boolean
           description: True when `strikes` holds only those ingested since the request's cursor.

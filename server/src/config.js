@@ -71,7 +71,7 @@ const VARIABLE_SPECS = {
   FEED_URL: makeValidator(parseFeedUrl)(),
   FEED_COVERAGE_BBOX: makeValidator(parseBbox)(),
   FEED_POLL_INTERVAL_S: createNumberSpec({ min: 0.01, max: 100, default: 10 }),
-  FEED_LATENCY_S: createNumberSpec({ min: 0, max: 900, default: 60 }),
+  FEED_LATENCY_S: createNumberSpec({ min: 0, max: 600, default: 60 }),
   FEED_IDLE_TIMEOUT_S: createNumberSpec({
     min: 0.01,
     max: 86400,

@@ -1,0 +1,32 @@
+// Stored rows contain cell ids, so a different size requires a migration.
+const CELL_SIZE_DEG = 0.5;
+const COLUMN_COUNT = 360 / CELL_SIZE_DEG;
+const ROW_COUNT = 180 / CELL_SIZE_DEG;
+
+function getRowIndex(lat) {
+  return Math.min(Math.floor((lat + 90) / CELL_SIZE_DEG), ROW_COUNT - 1);
+}
+
+function getColumnIndex(lon) {
+  return Math.min(Math.floor((lon + 180) / CELL_SIZE_DEG), COLUMN_COUNT - 1);
+}
+
+export function getGridCellId({ lat, lon }) {
+  return getRowIndex(lat) * COLUMN_COUNT + getColumnIndex(lon);
+}
+
+/** Returns the id of every cell that intersects the bbox, each once. */
+export function getGridCellIds([west, south, east, north]) {
+  const firstColumn = getColumnIndex(west);
+  const lastColumn = getColumnIndex(east) + (west > east ? COLUMN_COUNT : 0);
+  const columnCount = Math.min(lastColumn - firstColumn + 1, COLUMN_COUNT);
+  const cellIds = [];
+  for (let row = getRowIndex(south); row <= getRowIndex(north); row++) {
+    for (let offset = 0; offset < columnCount; offset++) {
+      cellIds.push(
+        row * COLUMN_COUNT + ((firstColumn + offset) % COLUMN_COUNT),
+      );
+    }
+  }
+  return cellIds;
+}

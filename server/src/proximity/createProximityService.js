@@ -1,0 +1,93 @@
+import { getQuietPeriod } from "../alerts/alertRules.js";
+import { createCircle } from "../geo/circle.js";
+import getBearingDeg from "../geo/getBearingDeg.js";
+import getDistanceKm from "../geo/getDistanceKm.js";
+import { RECENT_WINDOW_MS } from "../strikes/constants.js";
+import serializeStrike from "../strikes/serializeStrike.js";
+import { MINUTE_MS } from "../time/durations.js";
+import formatTimestamp from "../time/formatTimestamp.js";
+import summarizeNearbyStrikes from "./summarizeNearbyStrikes.js";
+
+const SEARCH_RADIUS_KM = 100;
+const RECENT_CLOSEST_WINDOW_MS = 10 * MINUTE_MS;
+
+function serializeBucket({ startMs, strikeCount, closestStrike }, center) {
+  return {
+    start: formatTimestamp(startMs),
+    strikeCount,
+    closestDistanceKm: closestStrike && getDistanceKm(center, closestStrike),
+  };
+}
+
+export default function createProximityService({
+  recentStrikes,
+  strikeRepository,
+  coverage,
+  streetContexts,
+  clock,
+}) {
+  function describeClosestStrike(buckets, center) {
+    const { closestStrike } = buckets.reduce((closest, bucket) =>
+      bucket.maxCosine >= closest.maxCosine ? bucket : closest,
+    );
+    if (!closestStrike) return null;
+    return {
+      ...serializeStrike(closestStrike),
+      ...streetContexts.getStreetContext(closestStrike),
+      distanceKm: getDistanceKm(center, closestStrike),
+      bearingDeg: getBearingDeg(center, closestStrike),
+    };
+  }
+
+  function findLastStrikeMs(circle, windowStartMs, knownStrikeMs) {
+    const recentMs = recentStrikes.findLatestTimeMs(circle, windowStartMs);
+    if (recentMs !== null || knownStrikeMs === null) return recentMs;
+    // An outage keeps a place active after its strikes have left the window.
+    const summaries = strikeRepository.findSummaries(circle, {
+      startMs: knownStrikeMs,
+      endMs: windowStartMs,
+    });
+    return summaries.reduce(
+      (latestMs, { endMs }) => Math.max(latestMs, endMs),
+      knownStrikeMs,
+    );
+  }
+
+  function getQuietAtMs(lastStrikeMs) {
+    if (lastStrikeMs === null) return null;
+    const { endMs, isComplete } = getQuietPeriod(
+      lastStrikeMs,
+      coverage.getLatestInterval(),
+    );
+    return isComplete ? null : endMs;
+  }
+
+  return {
+    /** Returns the API's Proximity. `knownStrikeMs` is the stored strike time of an active place. */
+    getProximity({ lat, lon, radiusKm }, knownStrikeMs = null) {
+      const nowMs = clock.now();
+      const startMs = nowMs - RECENT_WINDOW_MS;
+      const searchCircle = createCircle({
+        lat,
+        lon,
+        radiusKm: SEARCH_RADIUS_KM,
+      });
+      const circle = createCircle({ lat, lon, radiusKm });
+      const strikes = recentStrikes.findInCircle(searchCircle, startMs);
+      const buckets = summarizeNearbyStrikes(strikes, circle, startMs);
+      const recentBuckets = buckets.filter(
+        (bucket) => bucket.startMs >= nowMs - RECENT_CLOSEST_WINDOW_MS,
+      );
+      const lastStrikeMs = findLastStrikeMs(circle, startMs, knownStrikeMs);
+      return {
+        closestStrike: describeClosestStrike(buckets, circle),
+        recentClosestStrike: describeClosestStrike(recentBuckets, circle),
+        trendBuckets: buckets.map((bucket) => serializeBucket(bucket, circle)),
+        lastStrikeAt: formatTimestamp(lastStrikeMs),
+        quietAt: formatTimestamp(getQuietAtMs(lastStrikeMs)),
+        isCovered: coverage.isCircleCovered(circle),
+        feed: coverage.getFeedStatus(),
+      };
+    },
+  };
+}
