@@ -1,5 +1,4 @@
 import { Circle, Polyline } from "react-leaflet";
-import useLatestCallback from "use-latest-callback";
 
 import {
   CIRCLE_STROKE_WIDTH_DP,
@@ -11,12 +10,9 @@ import SymbolMarker from "./SymbolMarker";
 import useMapView from "./useMapView";
 
 /** Draws the circles, the line and the markers of the map contract. */
-export default function Overlays({ markers, circles, line, onMarkerPress }) {
+export default function Overlays({ markers, circles, line }) {
   const theme = useTheme();
   const { unwrapLon } = useMapView();
-  const handleMarkerPress = useLatestCallback((point) =>
-    onMarkerPress?.(point),
-  );
 
   return (
     <>
@@ -45,12 +41,10 @@ export default function Overlays({ markers, circles, line, onMarkerPress }) {
         <SymbolMarker
           key={key}
           lat={lat}
-          lon={lon}
-          unwrappedLon={unwrapLon(lon)}
+          lon={unwrapLon(lon)}
           symbol={symbol}
           zIndex={zIndex}
           title={title}
-          onPress={handleMarkerPress}
         />
       ))}
     </>

@@ -1,7 +1,7 @@
 import { Asset } from "expo-asset";
 import { Icon } from "leaflet";
 import { memo } from "react";
-import { Marker, Popup } from "react-leaflet";
+import { Marker, Popup, useMap } from "react-leaflet";
 
 import SYMBOLS from "~/assets/symbols";
 
@@ -27,23 +27,17 @@ function createIcon(symbol) {
   });
 }
 
-function SymbolMarker({
-  lat,
-  lon,
-  unwrappedLon,
-  symbol,
-  zIndex,
-  title,
-  onPress,
-}) {
+function SymbolMarker({ lat, lon, symbol, zIndex, title }) {
+  const map = useMap();
+
   return (
     <Marker
-      position={[lat, unwrappedLon]}
+      position={[lat, lon]}
       icon={createIcon(symbol)}
       zIndexOffset={zIndex * Z_INDEX_STEP}
       alt={title ?? ""}
       keyboard={false}
-      eventHandlers={{ click: () => onPress({ lat, lon }) }}
+      eventHandlers={{ click: ({ latlng }) => map.fire("click", { latlng }) }}
     >
       {title && (
         <Popup closeButton={false} autoPan={false} minWidth={0}>

@@ -72,12 +72,7 @@ export default function PreviewMap({
         <BaseMap />
         <TownLabels />
         {tileUrl && <TileLayer key={tileUrl} url={tileUrl} />}
-        <Overlays
-          markers={markers}
-          circles={circles}
-          line={line}
-          onMarkerPress={onPress}
-        />
+        <Overlays markers={markers} circles={circles} line={line} />
         <PressEvents onPress={onPress} onLongPress={onLongPress} />
         <Camera
           initialRegion={initialRegion}
