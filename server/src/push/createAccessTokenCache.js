@@ -34,8 +34,10 @@ export default function createAccessTokenCache({
   async function renewAccessToken() {
     const nowMs = clock.now();
     const assertion = await signAssertion(serviceAccount, nowMs);
+    const form = new URLSearchParams({ grant_type: GRANT_TYPE, assertion });
     const { status, body } = await sendPostRequest(serviceAccount.tokenUrl, {
-      body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),
+      headers: { "content-type": "application/x-www-form-urlencoded" },
+      body: form.toString(),
       timeoutMs,
     });
     if (!body?.access_token) {

@@ -33,7 +33,7 @@ function getErrorCode(body) {
 
 function getRetryAfterMs({ status, headers }, nowMs) {
   // Retry-After is a number of seconds or an HTTP date.
-  const value = headers.get("retry-after");
+  const value = headers["retry-after"];
   const delayMs = /^\d+$/.test(value)
     ? Number(value) * 1000
     : Date.parse(value) - nowMs;

@@ -1,3 +1,6 @@
+// `fetch` costs several times the CPU per request, which limits the push rate.
+import { request } from "undici";
+
 function parseJsonBody(text) {
   try {
     return JSON.parse(text);
@@ -16,20 +19,20 @@ export default async function sendPostRequest(
 ) {
   try {
     const signal = AbortSignal.timeout(timeoutMs);
-    const response = await fetch(url, {
+    const response = await request(url, {
       method: "POST",
       headers,
       body,
       signal,
     });
     return {
-      status: response.status,
+      status: response.statusCode,
       headers: response.headers,
-      body: parseJsonBody(await response.text()),
+      body: parseJsonBody(await response.body.text()),
     };
   } catch (error) {
-    const errorCode = error.cause?.code ?? error.name;
-    throw new Error(`Request to ${new URL(url).host} failed: ${errorCode}`, {
+    const reason = typeof error.code === "string" ? error.code : error.name;
+    throw new Error(`Request to ${new URL(url).host} failed: ${reason}`, {
       cause: error,
     });
   }
