@@ -20,7 +20,8 @@ function createIcon(symbol) {
   const { image, sizeDp, anchor } = SYMBOLS[symbol];
   return new SymbolIcon({
     symbol,
-    iconUrl: Asset.fromModule(image).uri,
+    // For the web, Metro resolves only the 1x file, which looks blurred.
+    iconUrl: Asset.fromModule(image).uri.replace(".png", "@3x.png"),
     iconSize: [sizeDp, sizeDp],
     iconAnchor: [anchor.x * sizeDp, anchor.y * sizeDp],
     popupAnchor: [0, -anchor.y * sizeDp],
