@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+export default function IconButton({
+  icon,
+  label,
+  size,
+  color = "onSurface",
+  style,
+  ...props
+}) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center", borderRadius: 24 },
+});

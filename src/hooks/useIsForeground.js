@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+
+function subscribe(listener) {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
+
+// iOS reports "inactive" under a system prompt, while the app is still visible.
+function isForeground() {
+  return AppState.currentState !== "background";
+}
+
+export default function useIsForeground() {
+  return useSyncExternalStore(subscribe, isForeground);
+}

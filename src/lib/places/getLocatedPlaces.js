@@ -1,0 +1,4 @@
+/** Returns the places that have coordinates, My Location first. */
+export default function getLocatedPlaces({ myLocation, savedPlaces }) {
+  return myLocation.lat === null ? savedPlaces : [myLocation, ...savedPlaces];
+}

@@ -1,0 +1,27 @@
+import { MINUTE_MS } from "~/lib/time/durations";
+
+export const DEFAULT_FILTERS = {
+  typeMode: "all",
+  polarity: "all",
+  minKA: 0,
+  style: "normal",
+  windowMin: 60,
+};
+
+// `style` is absent because it hides no strike.
+const RESTRICTING_FILTER_NAMES = ["typeMode", "polarity", "minKA", "windowMin"];
+
+export function countActiveFilters(filters) {
+  return RESTRICTING_FILTER_NAMES.filter(
+    (name) => filters[name] !== DEFAULT_FILTERS[name],
+  ).length;
+}
+
+export function matchesFilters(strike, filters, nowMs) {
+  return (
+    (filters.typeMode === "all" || strike.type === filters.typeMode) &&
+    (filters.polarity === "all" || strike.polarity === filters.polarity) &&
+    strike.peakCurrentKA >= filters.minKA &&
+    nowMs - strike.timeMs <= filters.windowMin * MINUTE_MS
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from "react-native";
+
+import IconButton from "~/components/IconButton";
+import { t } from "~/i18n";
+
+import AdPrompt from "./AdPrompt";
+import AgeLegend from "./AgeLegend";
+import LiveCount from "./LiveCount";
+import Pill from "./Pill";
+import Toolbar from "./Toolbar";
+
+export default function Controls({
+  place,
+  viewport,
+  strikesInView,
+  isPaused,
+  onOpenSheet,
+}) {
+  if (isPaused) return <AdPrompt />;
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.row}>
+        <View style={styles.indicators}>
+          <LiveCount strikesInView={strikesInView} />
+          <AgeLegend />
+        </View>
+        {place && (
+          <Pill>
+            <IconButton
+              icon="crosshairs-gps"
+              color="primary"
+              label={t("map.recenter", { name: place.name })}
+              onPress={() => viewport.framePlace(place)}
+            />
+          </Pill>
+        )}
+      </View>
+      <Toolbar onOpenSheet={onOpenSheet} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, padding: 12, paddingTop: 0, pointerEvents: "box-none" },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: 6,
+    pointerEvents: "box-none",
+  },
+  indicators: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 6,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,46 @@
+import { useMemo } from "react";
+
+import { matchesFilters } from "~/lib/strikes/filters";
+import containsBbox from "~/lib/viewport/containsBbox";
+import containsPoint from "~/lib/viewport/containsPoint";
+import intersectsBbox from "~/lib/viewport/intersectsBbox";
+import { useDataSourcesStore } from "~/stores/dataSources";
+import { useFiltersStore } from "~/stores/filters";
+import { useStrikesStore } from "~/stores/strikes";
+
+import useStrikesTimeMs from "./useStrikesTimeMs";
+
+function getViewStatus({ bbox, dataStatus, query, coverageBbox }) {
+  if (dataStatus !== "live") return dataStatus;
+  if (!containsBbox(query.bbox, bbox)) return "loading";
+  if (coverageBbox && !intersectsBbox(coverageBbox, bbox)) return "uncovered";
+  return "live";
+}
+
+/**
+ * Returns `all` loaded strikes in `bbox` and those `matching` the filters. The
+ * lists are complete only while `status` is "live" and `sampledCount` is null.
+ */
+export default function useStrikesInView(bbox) {
+  const { strikes, query, dataStatus, isSampled, totalCount } =
+    useStrikesStore();
+  const coverageBbox = useDataSourcesStore((state) => state.feed?.coverageBbox);
+  const filters = useFiltersStore();
+  const nowMs = useStrikesTimeMs();
+
+  const all = useMemo(
+    () => strikes.filter((strike) => containsPoint(bbox, strike)),
+    [strikes, bbox],
+  );
+  const matching = useMemo(
+    () => all.filter((strike) => matchesFilters(strike, filters, nowMs)),
+    [all, filters, nowMs],
+  );
+
+  return {
+    all,
+    matching,
+    status: getViewStatus({ bbox, dataStatus, query, coverageBbox }),
+    sampledCount: isSampled ? totalCount : null,
+  };
+}
