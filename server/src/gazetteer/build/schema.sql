@@ -16,9 +16,11 @@ CREATE TABLE features (
 CREATE INDEX features_by_search_name ON features (search_name);
 
 -- The rowid is features.id. Text arrives normalized, so the tokenizer only splits it.
+-- Without a prefix index of its length, "florida"* would read every row in Florida.
 CREATE VIRTUAL TABLE feature_index USING fts5 (
   name, aliases, context, kind, cells,
-  content = '', columnsize = 0, detail = column, prefix = '1 2 3',
+  content = '', columnsize = 0, detail = column,
+  prefix = '1 2 3 4 5 6 7 8 9 10',
   tokenize = "ascii tokenchars '-'"
 );
 
