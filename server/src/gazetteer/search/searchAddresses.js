@@ -19,15 +19,13 @@ function getInterpretations(terms) {
       interpretations.push({
         searchNumber: word + nextWord,
         streetTerms: terms.toSpliced(index, 2),
-        // In "100 N Main Street" the letter belongs to the street.
-        isAmbiguous: index === 0,
       });
     }
     interpretations.push({
       searchNumber: word,
       streetTerms: terms.toSpliced(index, 1),
       // In "Highway 60" the number belongs to the street.
-      isAmbiguous: NUMBERED_ROAD_TOKENS.includes(terms[index - 1]?.token),
+      isRoadNumber: NUMBERED_ROAD_TOKENS.includes(terms[index - 1]?.token),
     });
   }
   return interpretations.slice(0, MAX_INTERPRETATION_COUNT);
@@ -47,7 +45,7 @@ function findAddress(repository, street, searchNumber) {
  */
 export default function searchAddresses(repository, { terms, position }) {
   const matches = getInterpretations(terms).map((interpretation) => {
-    const { searchNumber, streetTerms, isAmbiguous } = interpretation;
+    const { searchNumber, streetTerms, isRoadNumber } = interpretation;
     const streets = searchFeatures(repository, {
       terms: streetTerms,
       position,
@@ -56,10 +54,14 @@ export default function searchAddresses(repository, { terms, position }) {
     const addresses = streets
       .map((street) => findAddress(repository, street, searchNumber))
       .filter(Boolean);
-    return { addresses, streets: isAmbiguous ? [] : streets };
+    return { addresses, streets: isRoadNumber ? [] : streets };
   });
   return {
     addresses: matches.flatMap((match) => match.addresses).sort(compareScores),
-    streets: matches.flatMap((match) => match.streets).sort(compareScores),
+    // On a tie, "100 N Main St" means North Main Street, not number 100N.
+    streets: matches
+      .toReversed()
+      .flatMap((match) => match.streets)
+      .sort(compareScores),
   };
 }

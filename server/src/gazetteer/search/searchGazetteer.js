@@ -30,12 +30,13 @@ function omitPostcode(terms) {
 }
 
 /** A pasted address often starts with the name of the venue. */
-function searchAddressesAfterComma(repository, { terms, position }) {
+function searchAddressesAfterVenue(repository, { terms, position }) {
   const index = terms.findIndex(({ isAfterComma }) => isAfterComma);
-  if (index < 0) return [];
-  const addressTerms = omitPostcode(terms.slice(index));
-  return searchAddresses(repository, { terms: addressTerms, position })
-    .addresses;
+  const isVenueFirst =
+    index > 0 && !terms.slice(0, index).some(({ hasDigit }) => hasDigit);
+  if (!isVenueFirst) return [];
+  const criteria = { terms: omitPostcode(terms.slice(index)), position };
+  return searchAddresses(repository, criteria).addresses;
 }
 
 /** Returns the matches of the whole query, else those of its parts, most precise first. */
@@ -46,7 +47,7 @@ function findMatches(repository, { terms, position }) {
   if (matches.length > 0) return matches;
 
   return [
-    ...searchAddressesAfterComma(repository, { terms, position }),
+    ...searchAddressesAfterVenue(repository, { terms, position }),
     ...streets.filter(({ isExact }) => isExact),
     ...searchZipCode(repository, terms),
     ...searchEmbeddedLocality(repository, { terms, position }),
