@@ -1,5 +1,3 @@
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
-
 import { DARK_PALETTE, LIGHT_PALETTE, NIGHT_PALETTE } from "./palettes";
 import { FONTS } from "./typography";
 
@@ -21,7 +19,10 @@ function createAccentRoles(colors) {
 
 function createTheme({ isDark, map, ...colors }) {
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    version: 3,
+    isV3: true,
+    dark: isDark,
+    roundness: 4,
     fonts: FONTS,
     map,
     colors: {
