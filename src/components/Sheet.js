@@ -1,7 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Portal } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
 
 import { t } from "~/i18n";
 import { defineStyles } from "~/theme";
@@ -39,7 +42,7 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
   useAndroidBack(onClose);
   useAnnouncement(title);
 

@@ -25,9 +25,9 @@ jest.mock("expo-crypto", () => ({
 }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ regionCode: "US" }],
-  getCalendars: () => [
+  getCalendars: jest.fn(() => [
     { timeZone: "America/New_York", uses24hourClock: false },
-  ],
+  ]),
 }));
 jest.mock("zustand", () => ({
   ...jest.requireActual("zustand"),

@@ -1,7 +1,9 @@
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
 
 import { getRadiusKm } from "~/lib/units/radius";
 import getRegionAround from "~/lib/viewport/getRegionAround";
@@ -43,7 +45,7 @@ function getPadding({ topInset, height, hasTallSheet }) {
 /** Holds the camera, and the debounced `region` and `bbox` that it shows. */
 export default function useViewport({ place, hasTallSheet }) {
   const { top: topInset } = useSafeAreaInsets();
-  const [size, setSize] = useState(useWindowDimensions());
+  const [size, setSize] = useState(useSafeAreaFrame());
   const padding = useMemo(
     () => getPadding({ topInset, height: size.height, hasTallSheet }),
     [topInset, size.height, hasTallSheet],

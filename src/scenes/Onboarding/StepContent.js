@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import Disclaimer from "~/components/Disclaimer";
 import FeatureRow from "~/components/FeatureRow";
@@ -14,7 +15,7 @@ import { usePlacesStore } from "~/stores/places";
 const TALL_SCREEN_DP = 760;
 
 export default function StepContent({ step }) {
-  const isTall = useWindowDimensions().height >= TALL_SCREEN_DP;
+  const isTall = useSafeAreaFrame().height >= TALL_SCREEN_DP;
   const radius = usePlacesStore((state) => formatRadius(state.myLocation));
   const logoSize = isTall ? 180 : 72;
   const getText = (key) => t(`onboarding.${step.name}.${key}`, { radius });

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import Text from "~/components/Text";
 import { t } from "~/i18n";
@@ -11,7 +12,7 @@ const NARROW_SCREEN_DP = 360;
 
 export default function AgeLegend() {
   const windowMin = useFiltersStore((state) => state.windowMin);
-  const scaleWidth = useWindowDimensions().width < NARROW_SCREEN_DP ? 30 : 60;
+  const scaleWidth = useSafeAreaFrame().width < NARROW_SCREEN_DP ? 30 : 60;
   const bands = AGE_BANDS.filter((band) => band.toMin <= windowMin);
 
   return (
