@@ -10,10 +10,11 @@ export default function createConnectivity(apiUrl) {
   });
 
   return {
-    // `isInternetReachable` is null while it is unknown.
     onChange: (handler) =>
-      NetInfo.addEventListener((state) =>
-        handler(state.isInternetReachable !== false),
-      ),
+      NetInfo.addEventListener(({ isInternetReachable }) => {
+        // Null precedes the probe of a new connection. Reporting it as online
+        // would hide the change at the moment when requests start to succeed.
+        if (isInternetReachable !== null) handler(isInternetReachable);
+      }),
   };
 }

@@ -1,9 +1,11 @@
 import * as Location from "expo-location";
 
-import { MINUTE_MS } from "~/lib/time/durations";
+import { MINUTE_MS, SECOND_MS } from "~/lib/time/durations";
+import startPolling from "~/lib/time/startPolling";
 
 import getPermissionStatus from "./getPermissionStatus";
 
+const WATCH_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 const LAST_KNOWN_OPTIONS = { maxAge: 2 * MINUTE_MS, requiredAccuracy: 500 };
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Balanced,
@@ -21,27 +23,65 @@ function parsePermission(response) {
   };
 }
 
-function watchPosition(handler) {
+/** Returns a function that stops the watch, even one that is still starting. */
+function startNativeWatch({ onPosition, onFailure }) {
   let isStopped = false;
 
-  function reportFix(fix) {
-    if (isStopped) return;
-    handler(fix && { lat: fix.coords.latitude, lon: fix.coords.longitude });
+  function handleFix(fix) {
+    if (isStopped || !fix) return;
+    onPosition({ lat: fix.coords.latitude, lon: fix.coords.longitude });
   }
 
-  function reportFailure() {
-    reportFix(null);
+  function handleFailure() {
+    if (!isStopped) onFailure();
   }
 
-  async function startWatch() {
-    reportFix(await Location.getLastKnownPositionAsync(LAST_KNOWN_OPTIONS));
-    return Location.watchPositionAsync(WATCH_OPTIONS, reportFix, reportFailure);
+  async function subscribeToFixes() {
+    // The last known fix only shortens the wait, so its failure is ignored.
+    const lastFix = Location.getLastKnownPositionAsync(LAST_KNOWN_OPTIONS);
+    handleFix(await lastFix.catch(() => null));
+    return Location.watchPositionAsync(WATCH_OPTIONS, handleFix, handleFailure);
   }
 
-  const pendingSubscription = startWatch().catch(reportFailure);
+  const pendingSubscription = subscribeToFixes().catch(handleFailure);
   return () => {
     isStopped = true;
     pendingSubscription.then((subscription) => subscription?.remove());
+  };
+}
+
+/**
+ * Checks the native watch periodically. Android reports nothing when location
+ * services are turned off, which would pass for a stationary phone, and iOS
+ * ends a watch at its first error.
+ */
+function watchPosition(handler) {
+  let stopNativeWatch = null;
+
+  function handleFailure() {
+    stopNativeWatch?.();
+    stopNativeWatch = null;
+    handler(null);
+  }
+
+  async function checkWatch({ signal }) {
+    const isEnabled = await Location.hasServicesEnabledAsync();
+    if (signal.aborted) return false;
+    if (isEnabled) {
+      stopNativeWatch ??= startNativeWatch({
+        onPosition: handler,
+        onFailure: handleFailure,
+      });
+    } else {
+      handleFailure();
+    }
+    return true;
+  }
+
+  const stopChecks = startPolling(checkWatch, WATCH_CHECK_INTERVAL_MS);
+  return () => {
+    stopChecks();
+    stopNativeWatch?.();
   };
 }
 

@@ -4,9 +4,12 @@ import { Platform } from "react-native";
 import { t } from "~/i18n";
 
 import getPermissionStatus from "./getPermissionStatus";
+import recordNotificationTap from "./recordNotificationTap";
 
 // The server names the same channel in each FCM message.
 const CHANNEL_ID = "lightning-alerts";
+// The default request also asks for a badge, which the app never sets.
+const PERMISSION_REQUEST = { ios: { allowAlert: true, allowSound: true } };
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -45,7 +48,9 @@ async function getPermission() {
 
 async function requestPermission() {
   await createChannel();
-  return parsePermission(await Notifications.requestPermissionsAsync());
+  return parsePermission(
+    await Notifications.requestPermissionsAsync(PERMISSION_REQUEST),
+  );
 }
 
 async function register() {
@@ -67,16 +72,12 @@ function onReceive(handler) {
 }
 
 function onOpen(handler) {
-  let lastTapKey = null;
-
-  // The listener and the stored response can report the same tap. The
-  // identifier alone repeats for every alert of one place.
-  function handleResponse({ notification: { request, date } }) {
-    const tapKey = `${request.identifier}:${date}`;
+  // The listener and the stored response can report the same tap.
+  async function handleResponse({ notification }) {
     Notifications.clearLastNotificationResponse();
-    if (tapKey === lastTapKey) return;
-    lastTapKey = tapKey;
-    handler({ placeId: request.content.data?.placeId });
+    const isFirstTap = await recordNotificationTap(notification);
+    if (!isFirstTap) return;
+    handler({ placeId: notification.request.content.data?.placeId });
   }
 
   const subscription =

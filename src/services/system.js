@@ -1,14 +1,18 @@
+import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { Share } from "react-native";
 
-const KEEP_AWAKE_TAG = "nearbolt";
+function ignoreError() {}
 
+// On Android, both calls reject once the activity and its window are destroyed.
 function keepScreenAwake() {
-  const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  // With a shared tag, a late deactivation would cancel the next activation.
+  const tag = randomUUID();
+  const activation = activateKeepAwakeAsync(tag).catch(ignoreError);
   return () => {
-    activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG));
+    activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
   };
 }
 
