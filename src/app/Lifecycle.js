@@ -10,6 +10,7 @@ import useProximityPolling from "./useProximityPolling";
 import usePush from "./usePush";
 import useRefreshReset from "./useRefreshReset";
 import useRegistrationSync from "./useRegistrationSync";
+import useWidgetSync from "./useWidgetSync";
 
 /** Runs the app-wide effects. It is a leaf, so they re-render no screen. */
 export default function Lifecycle() {
@@ -21,6 +22,7 @@ export default function Lifecycle() {
   useDataSourcesPolling();
   useEntitlementCheck();
   useRefreshReset();
+  useWidgetSync();
   useEffect(() => trackEvent("appOpened"), []);
   return null;
 }
