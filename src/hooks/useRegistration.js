@@ -34,7 +34,6 @@ export function useRegistrationStatus() {
     deviceStatus,
     hasFailed,
     isAccepted: isDeviceAccepted && shallow(accepted.places, places),
-    isPlaceAccepted: (place) =>
-      isDeviceAccepted && accepted.places.includes(place),
+    acceptedPlaces: isDeviceAccepted ? accepted.places : [],
   };
 }

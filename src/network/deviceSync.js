@@ -16,6 +16,16 @@ function enqueueWrite(write) {
 }
 
 /**
+ * True for the server's own 401, which has a problem body. A 401 from a proxy
+ * must not discard the only secret that can erase the device.
+ */
+function isSecretRejected(error) {
+  return (
+    getResponseStatus(error) === 401 && error.response.data?.status === 401
+  );
+}
+
+/**
  * Uploads `registration`, or only its places when `isPlacesOnly`, and returns
  * the server's DeviceStatus. Returns null if `signal` aborts while it is queued.
  */
@@ -30,9 +40,10 @@ export function syncDevice({ secrets, registration, isPlacesOnly, signal }) {
         ? await uploadPlaces(credentials, registration.places)
         : await registerDevice(credentials, registration);
     } catch (error) {
-      const status = getResponseStatus(error);
-      if (status === 404) return registerDevice(credentials, registration);
-      if (status !== 401) throw error;
+      if (getResponseStatus(error) === 404) {
+        return registerDevice(credentials, registration);
+      }
+      if (!isSecretRejected(error)) throw error;
       return registerDevice(await createCredentials(secrets), registration);
     }
   });
@@ -43,7 +54,14 @@ export function eraseDevice(secrets) {
   return enqueueWrite(async () => {
     const credentials = await readCredentials(secrets);
     if (!credentials) return;
-    await deleteDevice(credentials);
+
+    try {
+      await deleteDevice(credentials);
+    } catch (error) {
+      // The first registration of an id sets its secret, so a record under
+      // another secret holds none of this phone's uploads.
+      if (!isSecretRejected(error)) throw error;
+    }
     await deleteCredentials(secrets);
   });
 }

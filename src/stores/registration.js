@@ -14,12 +14,17 @@ export function recordRegistration(accepted, deviceStatus) {
   useRegistrationStore.setState({ accepted, deviceStatus, hasFailed: false });
 }
 
+/** A failed upload may still have been applied, so the server's copy is unknown. */
 export function recordRegistrationFailure() {
-  useRegistrationStore.setState({ hasFailed: true });
+  useRegistrationStore.setState({ accepted: null, hasFailed: true });
 }
 
 export function clearRegistration() {
-  useRegistrationStore.setState({ accepted: null, deviceStatus: null });
+  useRegistrationStore.setState({
+    accepted: null,
+    deviceStatus: null,
+    hasFailed: false,
+  });
 }
 
 export function setRegistrationSuspended(isSuspended) {

@@ -1,0 +1,36 @@
+import { View } from "react-native";
+
+import Icon from "~/components/Icon";
+import ListRow from "~/components/ListRow";
+import AlertFixButton from "~/containers/AlertFixButton";
+import { t } from "~/i18n";
+
+const SEVERITY_ICONS = {
+  none: { name: "check-circle", color: "primary" },
+  off: { name: "minus-circle-outline" },
+  pending: { name: "dots-horizontal-circle-outline" },
+  fault: { name: "alert-circle", color: "error" },
+};
+
+export default function CheckRow({ title, description, severity, fix, place }) {
+  const icon = (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${t(`alertCheck.severities.${severity}`)}`}
+    >
+      <Icon {...SEVERITY_ICONS[severity]} />
+    </View>
+  );
+
+  return (
+    <ListRow
+      leading={icon}
+      title={title}
+      description={description}
+      trailing={
+        fix && <AlertFixButton fix={fix} place={place} hint={description} />
+      }
+    />
+  );
+}
