@@ -1,0 +1,41 @@
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import EmptyState from "~/components/EmptyState";
+import useAddPlace from "~/hooks/useAddPlace";
+import usePermissionRequests from "~/hooks/usePermissionRequests";
+import { t } from "~/i18n";
+import { usePhoneStore } from "~/stores/phone";
+
+export default function NoPlace() {
+  const isLocating = usePhoneStore(
+    (state) => state.locationPermission === "granted",
+  );
+  const { requestLocation } = usePermissionRequests();
+  const openNewPlace = useAddPlace();
+  const textKey = isLocating ? "map.card.locating" : "history.noPlace";
+
+  return (
+    <>
+      <Card>
+        <EmptyState
+          icon={isLocating ? "crosshairs-question" : "chart-bar"}
+          title={t(`${textKey}.title`)}
+          body={t(`${textKey}.body`)}
+        />
+      </Card>
+      {!isLocating && (
+        <Button
+          icon="crosshairs-gps"
+          label={t("map.card.useLocation")}
+          onPress={requestLocation}
+        />
+      )}
+      <Button
+        mode="tonal"
+        icon="plus"
+        label={t("map.card.addPlace")}
+        onPress={() => openNewPlace()}
+      />
+    </>
+  );
+}

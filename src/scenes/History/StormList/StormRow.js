@@ -1,0 +1,67 @@
+import { useWindowDimensions, View } from "react-native";
+
+import Button from "~/components/Button";
+import Caption from "~/components/Caption";
+import IconButton from "~/components/IconButton";
+import Text from "~/components/Text";
+import { t } from "~/i18n";
+import { formatStormSize } from "~/i18n/formatStorms";
+import { defineStyles } from "~/theme";
+
+const MIN_LABELED_WIDTH_DP = 360;
+
+/** A minor storm has a lower row and a less prominent button. */
+export default function StormRow({
+  storm,
+  period,
+  isMinor,
+  accessKind,
+  onReplay,
+}) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasButtonLabel = !isMinor && width / fontScale >= MIN_LABELED_WIDTH_DP;
+  const buttonProps = {
+    icon: accessKind === "spent" ? "lock-outline" : "play",
+    "aria-label": t("history.storms.replayLabel", { period }),
+    accessibilityHint: t(`history.storms.replayHint.${accessKind}`),
+    onPress: onReplay,
+  };
+
+  return (
+    <View style={[styles.row, isMinor && styles.minorRow]}>
+      <View accessible style={styles.text}>
+        <Text variant={isMinor ? "labelMedium" : "titleSmall"}>{period}</Text>
+        <Caption>{formatStormSize(storm)}</Caption>
+      </View>
+      {hasButtonLabel ? (
+        <Button
+          mode="tonal"
+          label={t("history.storms.replay")}
+          style={styles.labeledButton}
+          {...buttonProps}
+        />
+      ) : (
+        <IconButton
+          color="primary"
+          size={22}
+          style={!isMinor && styles.tonalButton}
+          {...buttonProps}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingVertical: 10,
+  },
+  minorRow: { paddingVertical: 4 },
+  text: { flex: 1 },
+  labeledButton: { gap: 4, minHeight: 48, paddingLeft: 12 },
+  tonalButton: { backgroundColor: colors.primaryContainer },
+}));
