@@ -1,3 +1,9 @@
-const appConfig = require("../app.config");
+const { expo: appConfig } = require("../app.json");
+const { version } = require("../package.json");
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, "web"] };
+// The manifest that Metro serves. Native builds read ../app.config.js instead.
+module.exports = {
+  ...appConfig,
+  version,
+  platforms: [...appConfig.platforms, "web"],
+};
