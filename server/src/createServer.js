@@ -24,7 +24,11 @@ export default async function createServer({
   gazetteer,
   ...appOptions
 }) {
-  const database = await openDatabase({ path: config.databasePath, clock });
+  const database = await openDatabase({
+    path: config.databasePath,
+    clock,
+    logger,
+  });
   const services = createServices({
     config,
     logger,
@@ -94,7 +98,7 @@ export default async function createServer({
       } finally {
         await pushSender.close();
         await services.gazetteer.close();
-        database.close();
+        await database.close();
       }
       logger.info("Server stopped");
     },

@@ -1,8 +1,11 @@
 import { getActivationCutoffMs, SUPPRESSION_MS } from "./alertRules.js";
 import matchStrikes from "./matchStrikes.js";
 
+const MAX_BATCH_STRIKE_COUNT = 25_000;
+
 export default function createStrikeAlerter({
   database,
+  strikeRepository,
   zoneRepository,
   alertLog,
   clock,
@@ -23,27 +26,40 @@ export default function createStrikeAlerter({
   }
 
   return {
+    /** Returns the next range of ingest sequences to match, or null when matching has caught up. */
+    findUnmatchedRange() {
+      const cursor = zoneRepository.getMatcherCursor();
+      const lastSequence = Math.min(
+        strikeRepository.getLastSequence(),
+        cursor + MAX_BATCH_STRIKE_COUNT,
+      );
+      if (lastSequence <= cursor) return null;
+      return { firstSequence: cursor + 1, lastSequence };
+    },
+
     /**
-     * Alerts the zones that `strikes`, in ingest order, reach. The cursor
+     * Alerts the zones that the strikes of `range` reach. The cursor
      * advances last, so a crash repeats the batch; `matchedSequence` then
      * protects the zones that it has already alerted.
      */
-    async alertZones(strikes, timeSlicer) {
+    async alertZones(range, timeSlicer) {
       const nowMs = clock.now();
-      const { sequence } = strikes.at(-1);
+      const { lastSequence } = range;
       const matchPages = matchStrikes(
-        strikes.filter(({ timeMs }) => timeMs >= getActivationCutoffMs(nowMs)),
+        strikeRepository.findIngested(range, getActivationCutoffMs(nowMs)),
         (cellId) => zoneRepository.iterateMatchablePages(cellId, nowMs),
       );
       for (const matches of matchPages) {
         if (matches.length > 0) {
           database.runTransaction(() =>
-            matches.forEach((match) => applyMatch(match, sequence)),
+            matches.forEach((match) => applyMatch(match, lastSequence)),
           );
         }
         await timeSlicer.yieldIfDue();
       }
-      database.runTransaction(() => zoneRepository.saveMatcherCursor(sequence));
+      database.runTransaction(() =>
+        zoneRepository.saveMatcherCursor(lastSequence),
+      );
     },
   };
 }

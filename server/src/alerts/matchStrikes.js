@@ -1,13 +1,12 @@
-import { getCircleBbox } from "../geo/bbox.js";
 import { createCircle, getCosine } from "../geo/circle.js";
-import { getGridCellIds } from "../geo/grid.js";
+import { getGridCellIdsNear } from "../geo/grid.js";
 import { MAX_RADIUS_KM } from "./alertRules.js";
 
 /** Maps each grid cell to the strikes that can reach a zone centred in it. */
 function groupByReachableCell(strikes) {
   const strikesByCellId = new Map();
   for (const strike of strikes) {
-    for (const cellId of getGridCellIds(getCircleBbox(strike, MAX_RADIUS_KM))) {
+    for (const cellId of getGridCellIdsNear(strike, MAX_RADIUS_KM)) {
       if (!strikesByCellId.has(cellId)) strikesByCellId.set(cellId, []);
       strikesByCellId.get(cellId).push(strike);
     }

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import Database from "better-sqlite3";
 import Postgrator from "postgrator";
 import { MINUTE_MS } from "../time/durations.js";
+import startCheckpointer from "./startCheckpointer.js";
 
 const MIGRATION_PATTERN = fileURLToPath(
   new URL("../../migrations/*.sql", import.meta.url),
@@ -11,6 +12,9 @@ const MIGRATION_PATTERN = fileURLToPath(
 // Waiting for another process's lock blocks the event loop, so the wait is short.
 const BUSY_TIMEOUT_MS = 100;
 const PAGE_CACHE_KIB = 64 * 1024;
+// Only the writer can finish a checkpoint while writes never pause. It does so at this size.
+const MAX_WAL_BYTES = 256 * 1024 * 1024;
+const PAGE_BYTES = 4096;
 const FAILURE_REPORT_DURATION_MS = MINUTE_MS;
 
 async function applyMigrations(connection) {
@@ -31,17 +35,28 @@ async function applyMigrations(connection) {
 }
 
 /** Opens the SQLite file at `path`, creating it if necessary, and migrates it. */
-export default async function openDatabase({ path, clock }) {
+export default async function openDatabase({ path, clock, logger }) {
   mkdirSync(dirname(path), { recursive: true });
   const connection = new Database(path, { timeout: BUSY_TIMEOUT_MS });
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = NORMAL");
   connection.pragma("foreign_keys = ON");
   connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  connection.pragma(`wal_autocheckpoint = ${MAX_WAL_BYTES / PAGE_BYTES}`);
+  connection.pragma(`journal_size_limit = ${MAX_WAL_BYTES}`);
   await applyMigrations(connection);
 
   const runInTransaction = connection.transaction((write) => write());
   let lastFailureMs = -Infinity;
+
+  function handleCheckpointError({ message }) {
+    lastFailureMs = clock.now();
+    logger.error({ reason: message }, "Database checkpoint failed");
+  }
+
+  const checkpointer = connection.memory
+    ? null
+    : startCheckpointer(path, handleCheckpointError);
 
   return {
     prepare: (sql) => connection.prepare(sql),
@@ -61,6 +76,9 @@ export default async function openDatabase({ path, clock }) {
       return failureAgeMs < FAILURE_REPORT_DURATION_MS ? "failing" : "ok";
     },
 
-    close: () => connection.close(),
+    async close() {
+      await checkpointer?.stop();
+      connection.close();
+    },
   };
 }

@@ -76,10 +76,11 @@ export default function createHistoryService({
       const keys = strikeRepository
         .findKeys(createCircle({ lat, lon, radiusKm }), { startMs, endMs })
         .sort((left, right) => left.timeMs - right.timeMs);
-      const strikes = sampleEvenly(keys, MAX_RESPONSE_STRIKE_COUNT).map(
-        ({ sequence }) => serializeStrike(strikeRepository.getStrike(sequence)),
+      const sequences = keys.map(({ sequence }) => sequence);
+      const strikes = strikeRepository.findBySequences(
+        sampleEvenly(sequences, MAX_RESPONSE_STRIKE_COUNT),
       );
-      return { strikes, totalCount: keys.length };
+      return { strikes: strikes.map(serializeStrike), totalCount: keys.length };
     },
   };
 }

@@ -24,7 +24,6 @@ export default function createIngestTarget({
       strikeRepository.insertStrikes(strikes),
     );
     recentStrikes.addStrikes(storedStrikes);
-    alertEngine.enqueueStrikes(storedStrikes);
     metrics.storedStrikes.inc(storedStrikes.length);
     return storedStrikes.length;
   }

@@ -73,8 +73,8 @@ export default function createProximityService({
         radiusKm: SEARCH_RADIUS_KM,
       });
       const circle = createCircle({ lat, lon, radiusKm });
-      const strikes = recentStrikes.findInCircle(searchCircle, startMs);
-      const buckets = summarizeNearbyStrikes(strikes, circle, startMs);
+      const cells = recentStrikes.getCircleCells(searchCircle);
+      const buckets = summarizeNearbyStrikes(cells, searchCircle, startMs);
       const recentBuckets = buckets.filter(
         (bucket) => bucket.startMs >= nowMs - RECENT_CLOSEST_WINDOW_MS,
       );

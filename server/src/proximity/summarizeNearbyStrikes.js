@@ -5,24 +5,32 @@ import { MINUTE_MS } from "../time/durations.js";
 const BUCKET_DURATION_MS = 5 * MINUTE_MS;
 const BUCKET_COUNT = RECENT_WINDOW_MS / BUCKET_DURATION_MS;
 
-/** Counts `strikes` in 5-minute buckets from `startMs`, and finds the closest to `center` in each. */
-export default function summarizeNearbyStrikes(strikes, center, startMs) {
-  const buckets = Array.from({ length: BUCKET_COUNT }, (_, index) => ({
-    startMs: startMs + index * BUCKET_DURATION_MS,
-    strikeCount: 0,
-    closestStrike: null,
-    maxCosine: -Infinity,
-  }));
-  for (const strike of strikes) {
-    const index = Math.floor((strike.timeMs - startMs) / BUCKET_DURATION_MS);
-    // A strike can be dated up to a minute after the last bucket's end.
-    const bucket = buckets[Math.min(index, BUCKET_COUNT - 1)];
-    const cosine = getCosine(center, strike);
-    bucket.strikeCount++;
-    if (cosine > bucket.maxCosine) {
-      bucket.maxCosine = cosine;
-      bucket.closestStrike = strike;
+function summarizeBucket(cells, circle, startMs, endMs) {
+  let strikeCount = 0;
+  let closestStrike = null;
+  let maxCosine = -Infinity;
+  for (const cell of cells) {
+    const endIndex = cell.findLowerBound(endMs);
+    for (let index = cell.findLowerBound(startMs); index < endIndex; index++) {
+      const cosine = getCosine(circle, cell.getUnitVector(index));
+      if (cosine < circle.minCosine) continue;
+      strikeCount++;
+      if (cosine > maxCosine) {
+        maxCosine = cosine;
+        closestStrike = cell.getStrike(index);
+      }
     }
   }
-  return buckets;
+  return { startMs, strikeCount, closestStrike, maxCosine };
+}
+
+/** Counts the strikes of `cells` inside `circle` in 5-minute buckets, and finds the closest of each. */
+export default function summarizeNearbyStrikes(cells, circle, windowStartMs) {
+  return Array.from({ length: BUCKET_COUNT }, (_, index) => {
+    const startMs = windowStartMs + index * BUCKET_DURATION_MS;
+    // The last bucket includes strikes that are dated slightly in the future.
+    const isLast = index === BUCKET_COUNT - 1;
+    const endMs = isLast ? Infinity : startMs + BUCKET_DURATION_MS;
+    return summarizeBucket(cells, circle, startMs, endMs);
+  });
 }

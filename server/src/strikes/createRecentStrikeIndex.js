@@ -1,23 +1,16 @@
 import { getCircleBbox, isPointInBbox } from "../geo/bbox.js";
 import { isInCircle } from "../geo/circle.js";
-import { getGridCellId, getGridCellIds } from "../geo/grid.js";
+import {
+  forEachGridCellId,
+  getGridCellId,
+  GRID_CELL_COUNT,
+} from "../geo/grid.js";
 import { RECENT_WINDOW_MS } from "./constants.js";
+import StrikeCell from "./StrikeCell.js";
 
-/** Returns the index of the first strike at or after `timeMs` in time-ordered `strikes`. */
-function findLowerBound(strikes, timeMs) {
-  let low = 0;
-  let high = strikes.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (strikes[middle].timeMs < timeMs) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** Holds the stored strikes of the last hour in memory, by grid cell and in time order. */
+/** Holds the stored strikes of the last hour in memory, by grid cell. */
 export default function createRecentStrikeIndex({ strikeRepository, clock }) {
-  const strikesByCellId = new Map();
+  const cellsById = new Array(GRID_CELL_COUNT).fill(null);
   let latestSequence = 0;
 
   function getWindowStartMs() {
@@ -29,82 +22,64 @@ export default function createRecentStrikeIndex({ strikeRepository, clock }) {
     for (const strike of storedStrikes) {
       if (strike.timeMs < windowStartMs) continue;
       const cellId = getGridCellId(strike);
-      if (!strikesByCellId.has(cellId)) strikesByCellId.set(cellId, []);
-      const cell = strikesByCellId.get(cellId);
-      cell.splice(findLowerBound(cell, strike.timeMs + 1), 0, strike);
+      cellsById[cellId] ??= new StrikeCell();
+      cellsById[cellId].insertStrike(strike);
       latestSequence = Math.max(latestSequence, strike.sequence);
     }
   }
 
   function getCells(bbox) {
-    return getGridCellIds(bbox)
-      .map((cellId) => strikesByCellId.get(cellId))
-      .filter(Boolean);
+    const cells = [];
+    forEachGridCellId(bbox, (cellId) => {
+      if (cellsById[cellId]) cells.push(cellsById[cellId]);
+    });
+    return cells;
   }
 
+  /** Returns the cells that can hold strikes of `circle`. */
   function getCircleCells(circle) {
     return getCells(getCircleBbox(circle, circle.radiusKm));
-  }
-
-  function filterCells(cells, sinceMs, isMatch) {
-    const strikes = [];
-    for (const cell of cells) {
-      for (
-        let index = findLowerBound(cell, sinceMs);
-        index < cell.length;
-        index++
-      ) {
-        if (isMatch(cell[index])) strikes.push(cell[index]);
-      }
-    }
-    return strikes;
   }
 
   addStrikes(strikeRepository.iterateSince(getWindowStartMs()));
 
   return {
     addStrikes,
+    getCircleCells,
     getLatestSequence: () => latestSequence,
 
-    findInBbox(bbox, sinceMs) {
-      return filterCells(getCells(bbox), sinceMs, (strike) =>
-        isPointInBbox(strike, bbox),
-      );
-    },
-
-    findInCircle(circle, sinceMs) {
-      return filterCells(getCircleCells(circle), sinceMs, (strike) =>
-        isInCircle(strike, circle),
-      );
-    },
-
-    /** Returns the strikes ingested after `sequence`, in ingest order. */
-    findAfterSequence(sequence) {
-      return filterCells(
-        strikesByCellId.values(),
-        0,
-        (strike) => strike.sequence > sequence,
-      ).sort((left, right) => left.sequence - right.sequence);
+    /** Calls `visitStrike(cell, index)` for each strike in `bbox` at or after `sinceMs`. */
+    scanBbox({ bbox, sinceMs }, visitStrike) {
+      for (const cell of getCells(bbox)) {
+        const firstIndex = cell.findLowerBound(sinceMs);
+        for (let index = firstIndex; index < cell.length; index++) {
+          const point = { lat: cell.getLat(index), lon: cell.getLon(index) };
+          if (isPointInBbox(point, bbox)) visitStrike(cell, index);
+        }
+      }
     },
 
     /** Returns the time of the latest strike in `circle` at or after `sinceMs`, or null. */
     findLatestTimeMs(circle, sinceMs) {
       let latestMs = null;
       for (const cell of getCircleCells(circle)) {
-        const firstIndex = findLowerBound(cell, latestMs ?? sinceMs);
-        let index = cell.length - 1;
-        while (index >= firstIndex && !isInCircle(cell[index], circle)) index--;
-        if (index >= firstIndex) latestMs = cell[index].timeMs;
+        const firstIndex = cell.findLowerBound(latestMs ?? sinceMs);
+        for (let index = cell.length - 1; index >= firstIndex; index--) {
+          if (isInCircle(cell.getUnitVector(index), circle)) {
+            latestMs = cell.getTimeMs(index);
+            break;
+          }
+        }
       }
       return latestMs;
     },
 
     evictExpired() {
       const windowStartMs = getWindowStartMs();
-      for (const [cellId, cell] of strikesByCellId) {
-        cell.splice(0, findLowerBound(cell, windowStartMs));
-        if (cell.length === 0) strikesByCellId.delete(cellId);
-      }
+      cellsById.forEach((cell, cellId) => {
+        cell?.removeStrikesBefore(windowStartMs);
+        if (cell?.length === 0) cellsById[cellId] = null;
+      });
     },
   };
 }

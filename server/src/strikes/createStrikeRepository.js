@@ -1,15 +1,13 @@
-import { getCircleBbox } from "../geo/bbox.js";
-import { getUnitVector } from "../geo/circle.js";
-import { getGridCellId, getGridCellIds } from "../geo/grid.js";
+import { getGridCellId, getGridCellIdsNear } from "../geo/grid.js";
 import { MINUTE_MS } from "../time/durations.js";
+import createStoredStrike from "./createStoredStrike.js";
 
 // Midnight in every time zone is a multiple of 15 minutes, so a bucket lies in
 // one calendar day. Stored rows depend on this value.
 const TIME_BUCKET_MS = 15 * MINUTE_MS;
 
-const STRIKE_COLUMNS = `
-  ingest_sequence AS sequence, id, time_ms AS timeMs, lat, lon, type, polarity,
-  peak_current_ka AS peakCurrentKA, source`;
+const STRIKE_COLUMNS =
+  "id, time_ms, lat, lon, type, polarity, peak_current_ka, source";
 
 // The last line is isInCircle of geo/circle.js.
 const IN_CIRCLE_AND_PERIOD = `
@@ -22,25 +20,22 @@ function getTimeBucket(timeMs) {
   return Math.floor(timeMs / TIME_BUCKET_MS);
 }
 
-/** A stored strike also has its ingest sequence and its unit vector. */
-function createStoredStrike(strike, sequence) {
-  const { id, timeMs, lat, lon, type, polarity, peakCurrentKA, source } =
-    strike;
-  const { x, y, z } = getUnitVector(strike);
-  return {
+// Strikes are read as arrays, which the driver returns faster than objects.
+function parseStrikeRow([
+  sequence,
+  id,
+  timeMs,
+  lat,
+  lon,
+  type,
+  polarity,
+  peakCurrentKA,
+  source,
+]) {
+  return createStoredStrike(
+    { id, timeMs, lat, lon, type, polarity, peakCurrentKA, source },
     sequence,
-    id,
-    timeMs,
-    lat,
-    lon,
-    type,
-    polarity,
-    peakCurrentKA,
-    source,
-    x,
-    y,
-    z,
-  };
+  );
 }
 
 function queryEachCell(statement, circle, { startMs, endMs }) {
@@ -51,23 +46,35 @@ function queryEachCell(statement, circle, { startMs, endMs }) {
     firstBucket: getTimeBucket(startMs),
     lastBucket: getTimeBucket(endMs),
   };
-  return getGridCellIds(getCircleBbox(circle, circle.radiusKm)).flatMap(
-    (gridCellId) => statement.all({ ...parameters, gridCellId }),
+  return getGridCellIdsNear(circle, circle.radiusKm).flatMap((gridCellId) =>
+    statement.all({ ...parameters, gridCellId }),
   );
 }
 
 export default function createStrikeRepository(database) {
   const insertStrike = database.prepare(`
-    INSERT INTO strikes (id, time_ms, lat, lon, type, polarity, peak_current_ka,
-      source, x, y, z, grid_cell_id, time_bucket)
+    INSERT INTO strikes (${STRIKE_COLUMNS}, x, y, z, grid_cell_id, time_bucket)
     VALUES (@id, @timeMs, @lat, @lon, @type, @polarity, @peakCurrentKA,
-      @source, @x, @y, @z, ?, ?)
-    ON CONFLICT DO NOTHING`);
-  const selectSince = database.prepare(
-    `SELECT ${STRIKE_COLUMNS} FROM strikes WHERE time_ms >= ? ORDER BY time_ms`,
+      @source, @x, @y, @z, ?, ?)`);
+  const selectExists = database
+    .prepare("SELECT 1 FROM strikes WHERE time_ms = ? AND id = ?")
+    .pluck();
+  const prepareSelect = (condition) =>
+    database
+      .prepare(
+        `SELECT ingest_sequence, ${STRIKE_COLUMNS} FROM strikes WHERE ${condition}`,
+      )
+      .raw();
+  const selectSince = prepareSelect("time_ms >= ? ORDER BY time_ms");
+  // The unary plus keeps the planner off the time index.
+  const selectIngested = prepareSelect(
+    "ingest_sequence BETWEEN ? AND ? AND +time_ms >= ?",
   );
-  const selectBySequence = database.prepare(
-    `SELECT ${STRIKE_COLUMNS} FROM strikes WHERE ingest_sequence = ?`,
+  const selectLastSequence = database
+    .prepare("SELECT coalesce(max(ingest_sequence), 0) FROM strikes")
+    .pluck();
+  const selectBySequences = prepareSelect(
+    "ingest_sequence IN (SELECT value FROM json_each(?)) ORDER BY time_ms",
   );
   const selectSummaries = database.prepare(`
     SELECT min(time_ms) AS startMs, max(time_ms) AS endMs, count(*) AS count,
@@ -85,25 +92,39 @@ export default function createStrikeRepository(database) {
     insertStrikes(strikes) {
       const storedStrikes = [];
       for (const strike of strikes) {
+        // Polls overlap, so most strikes are duplicates; a lookup is the cheapest test.
+        if (selectExists.get(strike.timeMs, strike.id)) continue;
         const storedStrike = createStoredStrike(strike, 0);
-        const { changes, lastInsertRowid } = insertStrike.run(
+        storedStrike.sequence = insertStrike.run(
           storedStrike,
           getGridCellId(strike),
           getTimeBucket(strike.timeMs),
-        );
-        storedStrike.sequence = lastInsertRowid;
-        if (changes > 0) storedStrikes.push(storedStrike);
+        ).lastInsertRowid;
+        storedStrikes.push(storedStrike);
       }
       return storedStrikes;
     },
 
     *iterateSince(sinceMs) {
       for (const row of selectSince.iterate(sinceMs)) {
-        yield createStoredStrike(row, row.sequence);
+        yield parseStrikeRow(row);
       }
     },
 
-    getStrike: (sequence) => selectBySequence.get(sequence),
+    findIngested({ firstSequence, lastSequence }, sinceMs) {
+      return selectIngested
+        .all(firstSequence, lastSequence, sinceMs)
+        .map(parseStrikeRow);
+    },
+
+    getLastSequence: () => selectLastSequence.get(),
+
+    /** Returns the strikes with these ingest `sequences`, oldest first. */
+    findBySequences(sequences) {
+      return selectBySequences
+        .all(JSON.stringify(sequences))
+        .map(parseStrikeRow);
+    },
 
     /** Returns `{ startMs, endMs, count, peakKA }` for each grid cell and time bucket with strikes. */
     findSummaries: (circle, period) =>

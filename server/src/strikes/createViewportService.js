@@ -1,7 +1,7 @@
 import { hash, randomUUID } from "node:crypto";
 import { MINUTE_MS } from "../time/durations.js";
 import { MAX_RESPONSE_STRIKE_COUNT } from "./constants.js";
-import sampleStrikes from "./sampleStrikes.js";
+import createStrikeSampler from "./createStrikeSampler.js";
 import serializeStrike from "./serializeStrike.js";
 
 const CURSOR_SCOPE_LENGTH = 16;
@@ -20,41 +20,49 @@ export default function createViewportService({
 }) {
   const instanceId = randomUUID();
 
-  function selectStrikes(strikes, { bbox, sinceMin, cursor }) {
-    if (strikes.length > MAX_RESPONSE_STRIKE_COUNT) {
-      return {
-        strikes: sampleStrikes(strikes, bbox),
-        isSampled: true,
-        isIncremental: false,
-        cursor: null,
-      };
-    }
-    const scope = hash("sha256", `${instanceId} ${bbox} ${sinceMin}`).slice(
-      0,
-      CURSOR_SCOPE_LENGTH,
-    );
-    const sequence = parseCursor(cursor, scope);
-    const isIncremental = sequence !== null;
-    return {
-      strikes: isIncremental
-        ? strikes.filter((strike) => strike.sequence > sequence)
-        : strikes,
-      isSampled: false,
-      isIncremental,
-      cursor: `${scope}-${recentStrikes.getLatestSequence()}`,
-    };
+  function getCursorScope(bbox, sinceMin) {
+    const digest = hash("sha256", `${instanceId} ${bbox} ${sinceMin}`);
+    return digest.slice(0, CURSOR_SCOPE_LENGTH);
+  }
+
+  function findStrikes(viewport, afterSequence) {
+    const strikes = [];
+    let totalCount = 0;
+    recentStrikes.scanBbox(viewport, (cell, index) => {
+      totalCount++;
+      const isNew = cell.getSequence(index) > afterSequence;
+      if (isNew && totalCount <= MAX_RESPONSE_STRIKE_COUNT)
+        strikes.push(cell.getStrike(index));
+    });
+    return { strikes, totalCount };
+  }
+
+  function sampleStrikes(viewport) {
+    const sampler = createStrikeSampler(viewport.bbox);
+    recentStrikes.scanBbox(viewport, sampler.addStrike);
+    return sampler.getStrikes();
   }
 
   return {
-    /** Returns the API's ViewportStrikes for `{ bbox, sinceMin, cursor }`. */
-    getViewportStrikes(query) {
-      const sinceMs = clock.now() - query.sinceMin * MINUTE_MS;
-      const strikes = recentStrikes.findInBbox(query.bbox, sinceMs);
-      const selection = selectStrikes(strikes, query);
+    /** Returns the API's ViewportStrikes. */
+    getViewportStrikes({ bbox, sinceMin, cursor }) {
+      const viewport = { bbox, sinceMs: clock.now() - sinceMin * MINUTE_MS };
+      const scope = getCursorScope(bbox, sinceMin);
+      const cursorSequence = parseCursor(cursor, scope);
+      const { strikes, totalCount } = findStrikes(
+        viewport,
+        cursorSequence ?? 0,
+      );
+      const isSampled = totalCount > MAX_RESPONSE_STRIKE_COUNT;
+      const selectedStrikes = isSampled ? sampleStrikes(viewport) : strikes;
       return {
-        ...selection,
-        strikes: selection.strikes.map(serializeStrike),
-        totalCount: strikes.length,
+        strikes: selectedStrikes.map(serializeStrike),
+        totalCount,
+        isSampled,
+        isIncremental: !isSampled && cursorSequence !== null,
+        cursor: isSampled
+          ? null
+          : `${scope}-${recentStrikes.getLatestSequence()}`,
         feed: coverage.getFeedStatus(),
       };
     },
