@@ -1,3 +1,4 @@
+const { bundleIdentifier } = require("./app.json").expo.ios;
 const text = require("./src/i18n/locales/en/widgets.json");
 const widgetNames = require("./src/widgets/widgetNames.json");
 
@@ -32,8 +33,14 @@ const androidWidgets = [
 ];
 
 module.exports = [
-  // The extension's bundle identifier and app group derive from the app's.
-  ["expo-widgets", { widgets: [iosWidget] }],
+  [
+    "expo-widgets",
+    {
+      bundleIdentifier: `${bundleIdentifier}.widgets`,
+      groupIdentifier: `group.${bundleIdentifier}`,
+      widgets: [iosWidget],
+    },
+  ],
   ["react-native-android-widget", { widgets: androidWidgets }],
   "expo-background-task",
 ];

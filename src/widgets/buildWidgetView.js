@@ -1,14 +1,9 @@
 import { t } from "~/i18n";
-import {
-  formatDirection,
-  formatDistanceValue,
-  formatRadius,
-  formatSpokenDirection,
-  formatSpokenDistance,
-} from "~/i18n/formatNumbers";
+import { formatRadius } from "~/i18n/formatNumbers";
 import { formatClockTime, formatDate } from "~/i18n/formatTimes";
 import getLightningStatus from "~/lib/status/getLightningStatus";
 
+import describeClosestStrike from "./describeClosestStrike";
 import getStaleTimeMs from "./getStaleTimeMs";
 import { buildMapUrl } from "./mapUrl";
 
@@ -31,37 +26,11 @@ function describeState(state, values) {
   };
 }
 
-function describeStrike({ place, proximity, clockOffsetMs }, isLive) {
-  const { distanceKm, bearingDeg, timeMs } = proximity.closestStrike;
-  const unit = t(`common.unit.${place.unit}`);
-  const direction = formatDirection(bearingDeg);
-  const time = formatClockTime(timeMs);
-
+function describeStrike(model, isLive) {
   return {
     ...STATE_ICONS[isLive ? "active" : "stale"],
-    strike: {
-      distance: formatDistanceValue(distanceKm, place.unit),
-      color: isLive ? "onSurface" : "onSurfaceVariant",
-      small: { suffix: unit, detail: `${direction} · ${time}` },
-      medium: {
-        suffix: `${unit} ${direction}`,
-        detail: t("widgets.strikeTime", { time }),
-      },
-      bearingDeg,
-      phoneTimeMs: isLive ? timeMs - clockOffsetMs : undefined,
-    },
-    caveat: getCaveat(proximity, isLive),
-    summary: t("widgets.spokenStrike", {
-      distance: formatSpokenDistance(distanceKm, place.unit),
-      direction: formatSpokenDirection(bearingDeg),
-      time,
-    }),
+    ...describeClosestStrike(model, isLive),
   };
-}
-
-function getCaveat({ isCovered }, isLive) {
-  if (!isLive) return t("widgets.outdated");
-  return isCovered ? undefined : t("common.status.partlyCovered");
 }
 
 function describeStatus(status, radius, isLive) {
@@ -116,7 +85,7 @@ export default function buildWidgetView(model, phoneTimeMs) {
     summary,
     ...view
   } = describeModel(model, phoneTimeMs);
-  const spokenText = [title, summary, view.caveat, view.footer]
+  const spokenText = [title, summary, view.caveat?.text, view.footer]
     .filter(Boolean)
     .join(". ");
   return { ...view, title, spokenText, url: buildMapUrl(model?.place?.id) };

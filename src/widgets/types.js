@@ -20,7 +20,8 @@
  * @property {string} [badge] Present while the place has lightning.
  * @property {WidgetStrike} [strike]
  * @property {{headline: string, detail: string}} [message] Replaces `strike`.
- * @property {string} [caveat] Why a closer strike may be missing.
+ * @property {{text: string, color: "warning" | "error"}} [caveat] Present when
+ *   `strike` alone could mislead.
  * @property {string} [footer] The day and time to which the data runs.
  * @property {string} url
  * @property {string} spokenText

@@ -31,8 +31,8 @@ export default function PreviewSummary({ view, size, phoneTimeMs }) {
         <PreviewText>{formatAge(phoneTimeMs - strike.phoneTimeMs)}</PreviewText>
       )}
       {caveat && (
-        <PreviewText variant="labelSmall" color="error">
-          {caveat}
+        <PreviewText variant="labelSmall" color={caveat.color}>
+          {caveat.text}
         </PreviewText>
       )}
     </>

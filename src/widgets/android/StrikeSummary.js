@@ -24,7 +24,11 @@ export default function StrikeSummary({ view, size, colors }) {
         </FlexWidget>
         <Label text={strike[size].detail} color={colors.onSurfaceVariant} />
         {caveat && (
-          <Label text={caveat} color={colors.error} fontWeight="500" />
+          <Label
+            text={caveat.text}
+            color={colors[caveat.color]}
+            fontWeight="500"
+          />
         )}
       </FlexWidget>
       {size === "medium" && (

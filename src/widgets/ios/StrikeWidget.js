@@ -27,7 +27,7 @@ export default function StrikeWidget(props, environment) {
   // The system's placeholder has empty props.
   if (!view) return <Image systemName="bolt.fill" />;
 
-  const { strike, message } = view;
+  const { strike, message, caveat } = view;
   const size = environment.widgetFamily === "systemSmall" ? "small" : "medium";
   const colors = palettes[environment.colorScheme] || palettes.dark;
   const symbols = {
@@ -80,7 +80,7 @@ export default function StrikeWidget(props, environment) {
     <VStack alignment="leading" spacing={0}>
       <HStack alignment="firstTextBaseline" spacing={4}>
         {renderText(strike.distance, {
-          size: 34,
+          size: 30,
           weight: "bold",
           color: strike.color,
         })}
@@ -97,7 +97,8 @@ export default function StrikeWidget(props, environment) {
           />
         </HStack>
       )}
-      {renderText(view.caveat, { weight: "semibold", color: "error" })}
+      {caveat &&
+        renderText(caveat.text, { weight: "semibold", color: caveat.color })}
     </VStack>
   ) : (
     <VStack alignment="leading" spacing={2}>

@@ -42,6 +42,37 @@ export const STATES = [
     ],
   },
   {
+    name: "old closest strike in a continuing storm",
+    model: buildModel({
+      ...STORM,
+      closestStrike: {
+        ...STORM.closestStrike,
+        timeMs: Date.parse(getIsoTime(-50)),
+      },
+    }),
+    small: ["Marina", "6.8", "mi", "NE · 2:52 PM", "Another at 3:41 PM", AS_OF],
+    medium: [
+      "Marina",
+      "Within 10 mi",
+      "6.8",
+      "mi NE",
+      "At 2:52 PM",
+      "Another at 3:41 PM",
+      "N",
+      AS_OF,
+    ],
+  },
+  {
+    name: "My Location",
+    model: buildModel({}, { place: { ...MARINA, kind: "myLocation" } }),
+    small: [
+      "Last location",
+      "No strikes",
+      "within 10 mi\nsince 2:42 PM",
+      AS_OF,
+    ],
+  },
+  {
     name: "stale strike",
     model: buildModel({ ...STORM, feed: buildFeed({ status: "delayed" }) }),
     small: ["Marina", "6.8", "mi", "NE · 3:41 PM", "Not up to date", AS_OF],
