@@ -3,7 +3,7 @@ import { API_URL } from "./addresses";
 const DEFAULT_STORAGE = {
   "nearbolt.settings": { onboarded: true },
   "nearbolt-dev.location": { permission: "granted" },
-  "nearbolt-dev.push": { permission: "granted" },
+  "nearbolt-dev.push": { permission: "granted", isDeliveryOn: false },
 };
 const ANIMATION_DURATION_MS = 1200;
 

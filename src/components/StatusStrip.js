@@ -55,7 +55,7 @@ export default function StatusStrip({
 const styles = StyleSheet.create({
   strip: {
     gap: 8,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     paddingVertical: 10,
     borderRadius: 12,
   },

@@ -1,4 +1,5 @@
 import { getNeighborhood } from "~/lib/markers/createGrid";
+import findClusterCenters from "~/lib/markers/findClusterCenters";
 import isNewer from "~/lib/markers/isNewer";
 import { COUNT_TIERS } from "~/lib/symbols/constants";
 import getAgeBand from "~/lib/symbols/getAgeBand";
@@ -66,25 +67,22 @@ function rankCrowdedCells(cells, grid) {
 
 /** Chooses the cluster centres and links each cell to the nearest in range. */
 function createClusters(cells, grid) {
-  const clusters = [];
-  for (const centerCell of rankCrowdedCells(cells, grid)) {
-    if (centerCell.cluster) continue;
-
+  const rankedCells = rankCrowdedCells(cells, grid);
+  return findClusterCenters(rankedCells, CLUSTER_RADIUS).map((centerIndex) => {
     const cluster = {
-      ...grid.getCellCenter(centerCell.index),
+      ...grid.getCellCenter(centerIndex),
       count: 0,
-      newestStrike: centerCell.newestPoint.strike,
+      newestStrike: cells.get(centerIndex).newestPoint.strike,
     };
-    clusters.push(cluster);
     for (const { offset, distance } of CLUSTER_NEIGHBORHOOD) {
-      const cell = cells.get(centerCell.index + offset);
+      const cell = cells.get(centerIndex + offset);
       if (cell && distance < cell.clusterDistance) {
         cell.cluster = cluster;
         cell.clusterDistance = distance;
       }
     }
-  }
-  return clusters;
+    return cluster;
+  });
 }
 
 /** Returns the points of `cell` that its cluster does not count. */

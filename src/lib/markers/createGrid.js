@@ -8,7 +8,7 @@ import {
 
 const STEPS_PER_ZOOM_LEVEL = 4;
 // The difference between the indexes of two vertically adjacent cells.
-const ROW_STRIDE = 4096;
+export const ROW_STRIDE = 4096;
 
 /** Returns the index offset and distance of each cell within `radius` cells. */
 export function getNeighborhood(radius) {

@@ -17,11 +17,15 @@ export function countActiveFilters(filters) {
   ).length;
 }
 
+export function isInTimeWindow(strike, windowMin, nowMs) {
+  return nowMs - strike.timeMs <= windowMin * MINUTE_MS;
+}
+
 export function matchesFilters(strike, filters, nowMs) {
   return (
     (filters.typeMode === "all" || strike.type === filters.typeMode) &&
     (filters.polarity === "all" || strike.polarity === filters.polarity) &&
     strike.peakCurrentKA >= filters.minKA &&
-    nowMs - strike.timeMs <= filters.windowMin * MINUTE_MS
+    isInTimeWindow(strike, filters.windowMin, nowMs)
   );
 }

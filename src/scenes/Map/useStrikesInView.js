@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { matchesFilters } from "~/lib/strikes/filters";
+import { isInTimeWindow, matchesFilters } from "~/lib/strikes/filters";
 import containsBbox from "~/lib/viewport/containsBbox";
 import containsPoint from "~/lib/viewport/containsPoint";
 import intersectsBbox from "~/lib/viewport/intersectsBbox";
@@ -29,8 +29,13 @@ export default function useStrikesInView(bbox) {
   const nowMs = useStrikesTimeMs();
 
   const all = useMemo(
-    () => strikes.filter((strike) => containsPoint(bbox, strike)),
-    [strikes, bbox],
+    () =>
+      strikes.filter(
+        (strike) =>
+          containsPoint(bbox, strike) &&
+          isInTimeWindow(strike, filters.windowMin, nowMs),
+      ),
+    [strikes, bbox, filters.windowMin, nowMs],
   );
   const matching = useMemo(
     () => all.filter((strike) => matchesFilters(strike, filters, nowMs)),

@@ -5,6 +5,7 @@ import IconTile from "~/components/IconTile";
 import StatusStrip from "~/components/StatusStrip";
 import Touchable from "~/components/Touchable";
 import useAnnouncement from "~/components/useAnnouncement";
+import useIsNarrow from "~/components/useIsNarrow";
 import useProximity from "~/hooks/useProximity";
 import useServerNow from "~/hooks/useServerNow";
 import { t } from "~/i18n";
@@ -24,12 +25,22 @@ function getTitlePrefix(strike, isLive) {
 /** The content of the card. Its one-second tick re-renders nothing above it. */
 export default function PlaceReport({ place, onOpenSheet }) {
   const nowMs = useServerNow();
+  const isNarrow = useIsNarrow();
   const { proximity, dataStatus } = useProximity(place);
   const status = getLightningStatus(proximity, dataStatus, nowMs);
   const { spokenText, ...strip } = describeLightningStatus(status, place);
   const strike = proximity?.closestStrike;
   const isLive = dataStatus === "live";
   useAnnouncement(status.hasLightning ? strip.message : null);
+
+  const graphic = strike ? (
+    <DirectionDial
+      bearingDeg={strike.bearingDeg}
+      color={isLive ? "warning" : "onSurfaceVariant"}
+    />
+  ) : (
+    <IconTile icon={strip.icon} />
+  );
 
   return (
     <>
@@ -51,14 +62,7 @@ export default function PlaceReport({ place, onOpenSheet }) {
             <StatusSummary status={status} place={place} />
           )}
         </View>
-        {strike ? (
-          <DirectionDial
-            bearingDeg={strike.bearingDeg}
-            color={isLive ? "warning" : "onSurfaceVariant"}
-          />
-        ) : (
-          <IconTile icon={strip.icon} />
-        )}
+        {!isNarrow && graphic}
       </View>
       <CardNotes
         place={place}
@@ -72,7 +76,7 @@ export default function PlaceReport({ place, onOpenSheet }) {
           onPress={() => onOpenSheet("trend")}
           style={styles.strip}
         >
-          <StatusStrip {...strip} trailingIcon="chevron-right" />
+          <StatusStrip {...strip} trailingIcon={!isNarrow && "chevron-right"} />
         </Touchable>
       )}
     </>

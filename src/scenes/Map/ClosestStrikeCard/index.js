@@ -1,13 +1,19 @@
 import { StyleSheet } from "react-native";
 
 import Card from "~/components/Card";
+import useIsNarrow from "~/components/useIsNarrow";
 
 import NoReferencePoint from "./NoReferencePoint";
 import PlaceReport from "./PlaceReport";
 
 export default function ClosestStrikeCard({ place, onOpenSheet }) {
+  const isNarrow = useIsNarrow();
   return (
-    <Card isFloating testID="closest-strike-card" style={styles.card}>
+    <Card
+      isFloating
+      testID="closest-strike-card"
+      style={[styles.card, isNarrow && styles.narrowCard]}
+    >
       {place ? (
         <PlaceReport place={place} onOpenSheet={onOpenSheet} />
       ) : (
@@ -17,4 +23,7 @@ export default function ClosestStrikeCard({ place, onOpenSheet }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
+  narrowCard: { marginHorizontal: -4, paddingHorizontal: 10 },
+});

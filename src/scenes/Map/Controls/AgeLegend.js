@@ -1,18 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import Text from "~/components/Text";
+import useIsNarrow from "~/components/useIsNarrow";
 import { t } from "~/i18n";
 import { AGE_BANDS } from "~/lib/symbols/ageBands";
 import { useFiltersStore } from "~/stores/filters";
 
 import Pill from "./Pill";
 
-const NARROW_SCREEN_DP = 360;
-
 export default function AgeLegend() {
   const windowMin = useFiltersStore((state) => state.windowMin);
-  const scaleWidth = useSafeAreaFrame().width < NARROW_SCREEN_DP ? 30 : 60;
+  const scaleWidth = useIsNarrow() ? 30 : 60;
   const bands = AGE_BANDS.filter((band) => band.toMin <= windowMin);
 
   return (
