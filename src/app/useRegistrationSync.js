@@ -11,6 +11,7 @@ import { usePhoneStore } from "~/stores/phone";
 import {
   recordRegistration,
   recordRegistrationFailure,
+  recordRegistrationStart,
   useRegistrationStore,
 } from "~/stores/registration";
 
@@ -31,6 +32,7 @@ async function uploadRegistration({ push, secrets }, expected, signal) {
     places: expected.places,
   };
   const isPlacesOnly = haveOnlyPlacesChanged(expected);
+  recordRegistrationStart(expected);
 
   try {
     const status = await syncDevice({
@@ -39,7 +41,8 @@ async function uploadRegistration({ push, secrets }, expected, signal) {
       isPlacesOnly,
       signal,
     });
-    if (status) recordRegistration(expected, status);
+    // After an abort, a newer upload can be about to replace this one.
+    if (!signal.aborted) recordRegistration(expected, status);
     return true;
   } catch {
     recordRegistrationFailure();

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 
 export const useRegistrationStore = create(() => ({
   /** The `device` and `places` that the server last accepted. */
@@ -9,6 +10,14 @@ export const useRegistrationStore = create(() => ({
   /** True while Delete my data runs. */
   isSuspended: false,
 }));
+
+/** An upload that changes the device's settings voids the accepted ones. */
+export function recordRegistrationStart({ device }) {
+  const { accepted } = useRegistrationStore.getState();
+  if (accepted && !shallow(accepted.device, device)) {
+    useRegistrationStore.setState({ accepted: null });
+  }
+}
 
 export function recordRegistration(accepted, deviceStatus) {
   useRegistrationStore.setState({ accepted, deviceStatus, hasFailed: false });

@@ -49,10 +49,16 @@ function checkDelivery(conditions) {
   return getDeliveryBlocker(conditions) ?? PASSED;
 }
 
-function checkFeed({ dataStatus }) {
-  if (dataStatus === "live") return PASSED;
-  if (dataStatus === "loading") return UNKNOWN;
-  return createFault(dataStatus, "retryRequests");
+function checkFeed({ dataStatus, deviceStatus, places }) {
+  // With no position to poll, "live" only means that the server answered.
+  const isConclusive =
+    dataStatus !== "live" || places.some(({ lat }) => lat !== null);
+  const status = isConclusive
+    ? dataStatus
+    : (deviceStatus?.feed.status ?? "loading");
+  if (status === "live") return PASSED;
+  if (status === "loading") return UNKNOWN;
+  return createFault(status, "retryRequests");
 }
 
 function checkCoverage(conditions) {
