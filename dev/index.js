@@ -1,14 +1,17 @@
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 
-import App from "~/app";
+import DevProviders from "./shell/DevProviders";
+import failRequestsWhileOffline from "./shell/failRequestsWhileOffline";
 
-import fakes from "./fakes";
-import PreviewMap from "./PreviewMap";
+// Each root imports modules that throw when they load on the other platform.
+const { default: Root } =
+  Platform.OS === "web" ? require("./browser") : require("./phone");
 
-const services = {
-  ...fakes,
-  Map: PreviewMap,
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:4000",
-};
+failRequestsWhileOffline();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <DevProviders>
+    <Root />
+  </DevProviders>
+));

@@ -9,6 +9,8 @@ export const useFakeLocationStore = createFakeStore("location", {
   isPrecise: true,
   /** Null simulates a phone that gets no fix. */
   position: TAMPA,
+  /** Whether a development build uses this fake in place of the real service. */
+  isUsedOnPhone: false,
 });
 
 /** @type {import("~/services/contracts").LocationService} */

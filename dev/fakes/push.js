@@ -10,6 +10,8 @@ export const useFakePushStore = createFakeStore("push", {
   promptAnswer: "granted",
   /** The dev server rejects a token that starts with "rejected". */
   token: `fake-${randomUUID()}`,
+  /** Whether the dev entry fetches and shows the dev server's pushes. */
+  isDeliveryOn: true,
   /** Setting this to a message reports it as received. */
   lastPush: null,
   /** Setting this to {placeId} taps a notification. */

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+
+import App from "~/app";
+
+import RewardedAdScreen from "../fakes/RewardedAdScreen";
+import NotificationBanner from "./NotificationBanner";
+
+/** The app under the fakes' own views. `children` are further overlays. */
+export default function DevApp({ services, children }) {
+  return (
+    <View style={styles.screen}>
+      <App services={services} />
+      <RewardedAdScreen />
+      {children}
+      <NotificationBanner />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
