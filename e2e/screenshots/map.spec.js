@@ -81,10 +81,8 @@ test("map-permissions-denied", async ({ app }) => {
   await app.captureScreen("Open settings");
 });
 
-test("map-wrong-clock", async ({ app }) => {
-  await app.patchApi("/time", ({ time }) => ({
-    time: new Date(Date.parse(time) - 5 * 60_000).toISOString(),
-  }));
+test("map-wrong-clock", async ({ app, page }) => {
+  await page.clock.setSystemTime(Date.now() + 5 * 60_000);
   await app.open();
   await app.captureScreen("Your clock is 5 min ahead");
 });

@@ -74,6 +74,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bands: { flexDirection: "row", gap: 4 },
   swatch: { height: 10, marginBottom: 4, borderRadius: 5 },
-  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 40 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 40,
+    paddingVertical: 2,
+  },
   symbol: { width: 44, alignItems: "center" },
 });

@@ -4,6 +4,6 @@
  *
  * @type {import("./types").Region}
  */
-export const WORLD_REGION = { lat: 0, lon: -35, latDelta: 140, lonDelta: 360 };
+export const WORLD_REGION = { lat: 20, lon: -35, latDelta: 100, lonDelta: 360 };
 
 export default WORLD_REGION;

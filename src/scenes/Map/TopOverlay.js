@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import useIsNarrow from "~/components/useIsNarrow";
+
 import Banners from "./Banners";
 import ClosestStrikeCard from "./ClosestStrikeCard";
 
@@ -12,12 +14,13 @@ export default function TopOverlay({
   isSnapshot,
   onOpenSheet,
 }) {
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       style={[styles.overlay, { marginTop: insets.top }]}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
     >
       {hasCard && <ClosestStrikeCard place={place} onOpenSheet={onOpenSheet} />}
       <Banners place={place} region={region} isSnapshot={isSnapshot} />
@@ -28,4 +31,5 @@ export default function TopOverlay({
 const styles = StyleSheet.create({
   overlay: { flexGrow: 0 },
   content: { gap: 8, paddingHorizontal: 12, paddingTop: 8, paddingBottom: 20 },
+  narrowContent: { paddingHorizontal: 8 },
 });

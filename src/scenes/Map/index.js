@@ -22,8 +22,8 @@ export default function MapScene() {
   const hasTallSheet = TALL_SHEET_NAMES.includes(sheet?.name);
   const place = useReferencePlace();
   const viewport = useViewport({ place, hasTallSheet });
-  const strikesInView = useStrikesInView(viewport.bbox);
   const { isSnapshot, isPaused } = useStrikePolling(viewport);
+  const strikesInView = useStrikesInView(viewport.bbox);
 
   const openSheet = (name) => setSheet({ name });
   const closeSheet = () => setSheet(null);
@@ -69,6 +69,7 @@ export default function MapScene() {
           place={place}
           viewport={viewport}
           strikesInView={strikesInView}
+          isSnapshot={isSnapshot}
           isPaused={isPaused}
           onOpenSheet={openSheet}
         />

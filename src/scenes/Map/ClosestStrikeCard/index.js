@@ -25,5 +25,5 @@ export default function ClosestStrikeCard({ place, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
-  narrowCard: { marginHorizontal: -4, paddingHorizontal: 10 },
+  narrowCard: { paddingHorizontal: 10 },
 });

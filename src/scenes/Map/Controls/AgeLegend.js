@@ -10,13 +10,13 @@ import Pill from "./Pill";
 
 export default function AgeLegend() {
   const windowMin = useFiltersStore((state) => state.windowMin);
-  const scaleWidth = useIsNarrow() ? 30 : 60;
+  const isNarrow = useIsNarrow();
   const bands = AGE_BANDS.filter((band) => band.toMin <= windowMin);
 
   return (
     <Pill isLabel accessible aria-label={t("map.legend.spoken", { windowMin })}>
-      <Text variant="labelSmall">{t("map.legend.now")}</Text>
-      <View style={[styles.scale, { width: scaleWidth }]}>
+      {!isNarrow && <Text variant="labelSmall">{t("map.legend.now")}</Text>}
+      <View style={[styles.scale, { width: isNarrow ? 40 : 60 }]}>
         {bands.map(({ name, color }) => (
           <View key={name} style={[styles.band, { backgroundColor: color }]} />
         ))}

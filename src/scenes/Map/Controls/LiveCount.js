@@ -7,6 +7,7 @@ import Pill from "./Pill";
 
 const STATUS_ICONS = {
   live: "access-point",
+  snapshot: "image-outline",
   loading: "timer-sand",
   paused: "pause-circle-outline",
   offline: "cloud-off-outline",
@@ -22,8 +23,11 @@ function describeCount({ all, matching, sampledCount }) {
     : total;
 }
 
-export default function LiveCount({ strikesInView }) {
-  const { status } = strikesInView;
+export default function LiveCount({ strikesInView, isSnapshot }) {
+  const status =
+    isSnapshot && strikesInView.status === "live"
+      ? "snapshot"
+      : strikesInView.status;
   const values = { strikes: describeCount(strikesInView) };
   const isLive = status === "live";
 

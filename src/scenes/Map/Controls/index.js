@@ -13,6 +13,7 @@ export default function Controls({
   place,
   viewport,
   strikesInView,
+  isSnapshot,
   isPaused,
   onOpenSheet,
 }) {
@@ -22,7 +23,7 @@ export default function Controls({
     <View style={styles.controls}>
       <View style={styles.row}>
         <View style={styles.indicators}>
-          <LiveCount strikesInView={strikesInView} />
+          <LiveCount strikesInView={strikesInView} isSnapshot={isSnapshot} />
           <AgeLegend />
         </View>
         {place && (

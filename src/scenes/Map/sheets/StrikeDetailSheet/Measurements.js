@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import Caption from "~/components/Caption";
 import Text from "~/components/Text";
+import useIsNarrow from "~/components/useIsNarrow";
 import { t } from "~/i18n";
 import {
   formatBearing,
@@ -23,6 +24,7 @@ function measureFromPlace(strike, place) {
 
 export default function Measurements({ strike, place }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const measurements = {
     ...(place && measureFromPlace(strike, place)),
     peakCurrent: formatCurrent(strike.peakCurrentKA),
@@ -31,9 +33,15 @@ export default function Measurements({ strike, place }) {
   return (
     <View style={styles.row}>
       {Object.entries(measurements).map(([name, value]) => (
-        <View key={name} accessible style={styles.tile}>
+        <View
+          key={name}
+          accessible
+          style={[styles.tile, isNarrow && styles.narrowTile]}
+        >
           <Caption>{t(`map.detail.${name}`)}</Caption>
-          <Text variant="headlineSmall">{value}</Text>
+          <Text variant={isNarrow ? "titleMedium" : "headlineSmall"}>
+            {value}
+          </Text>
         </View>
       ))}
     </View>
@@ -49,4 +57,5 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: 16,
     backgroundColor: colors.surfaceVariant,
   },
+  narrowTile: { paddingHorizontal: 8 },
 }));
