@@ -47,7 +47,8 @@ export default function createStrikeAlerter({
       const { lastSequence } = range;
       const matchPages = matchStrikes(
         strikeRepository.findIngested(range, getActivationCutoffMs(nowMs)),
-        (cellId) => zoneRepository.iterateMatchablePages(cellId, nowMs),
+        zoneRepository,
+        nowMs,
       );
       for (const matches of matchPages) {
         if (matches.length > 0) {

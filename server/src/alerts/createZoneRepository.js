@@ -55,6 +55,13 @@ export default function createZoneRepository(database) {
     AND (suppressed_until_ms <= ? OR last_strike_ms IS NULL) AND is_enabled
     ORDER BY place_key LIMIT ${ZONES_PER_PAGE}`);
   const selectActive = prepareSelect("last_strike_ms <= ? LIMIT ?");
+  const selectOccupiedCells = database
+    .prepare(
+      `
+    SELECT value FROM json_each(?)
+    WHERE EXISTS (SELECT 1 FROM alert_zones WHERE grid_cell_id = value)`,
+    )
+    .pluck();
   const replaceZone = database.prepare(`
     REPLACE INTO alert_zones (${ZONE_COLUMNS}, grid_cell_id)
     VALUES (@placeKey, @lat, @lon, @radiusKm, ?, @lastStrikeMs,
@@ -75,6 +82,10 @@ export default function createZoneRepository(database) {
       const row = selectByPlace.get(placeKey);
       return row ? parseZoneRow(row) : null;
     },
+
+    /** Returns those of `gridCellIds` that contain a zone. */
+    filterOccupiedCells: (gridCellIds) =>
+      selectOccupiedCells.all(JSON.stringify(gridCellIds)),
 
     /** Yields pages of the cell's zones that a strike would alert or activate at `nowMs`. */
     *iterateMatchablePages(gridCellId, nowMs) {

@@ -29,13 +29,18 @@ function findNearestStrike(zone, strikes) {
 }
 
 /**
- * Pairs each zone with the nearest of `strikes` inside its radius, and yields
- * one array of `{ zone, strike }` for each page of `iterateZonePages(cellId)`.
- * Pages are read lazily, so a yielded zone is current until the caller awaits.
+ * Pairs each zone that is matchable at `nowMs` with the nearest of `strikes`
+ * inside its radius. Yields an array of `{ zone, strike }` for each page of
+ * zones. Pages are read lazily, so a zone is current until the caller awaits.
  */
-export default function* matchStrikes(strikes, iterateZonePages) {
-  for (const [cellId, candidates] of groupByReachableCell(strikes)) {
-    for (const zones of iterateZonePages(cellId)) {
+export default function* matchStrikes(strikes, zoneRepository, nowMs) {
+  const strikesByCellId = groupByReachableCell(strikes);
+  const cellIds = zoneRepository.filterOccupiedCells([
+    ...strikesByCellId.keys(),
+  ]);
+  for (const cellId of cellIds) {
+    const candidates = strikesByCellId.get(cellId);
+    for (const zones of zoneRepository.iterateMatchablePages(cellId, nowMs)) {
       const matches = [];
       for (const zone of zones) {
         const strike = findNearestStrike(zone, candidates);

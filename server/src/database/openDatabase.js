@@ -11,7 +11,6 @@ const MIGRATION_PATTERN = fileURLToPath(
 );
 // Waiting for another process's lock blocks the event loop, so the wait is short.
 const BUSY_TIMEOUT_MS = 100;
-const PAGE_CACHE_KIB = 64 * 1024;
 // Only the writer can finish a checkpoint while writes never pause. It does so at this size.
 const MAX_WAL_BYTES = 256 * 1024 * 1024;
 const PAGE_BYTES = 4096;
@@ -41,7 +40,7 @@ export default async function openDatabase({ path, clock, logger }) {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = NORMAL");
   connection.pragma("foreign_keys = ON");
-  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  connection.pragma("temp_store = MEMORY");
   connection.pragma(`wal_autocheckpoint = ${MAX_WAL_BYTES / PAGE_BYTES}`);
   connection.pragma(`journal_size_limit = ${MAX_WAL_BYTES}`);
   await applyMigrations(connection);

@@ -6,7 +6,7 @@ export const PLATFORMS = ["ios", "android"];
 
 const MAX_SENDS_PER_PLATFORM = 200;
 // Bounds the time for which one run blocks the event loop.
-const MAX_SEND_STARTS_PER_RUN = 50;
+const MAX_SEND_STARTS_PER_RUN = 10;
 const INITIAL_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const SHUTDOWN_TIMEOUT_MS = 3 * SECOND_MS;
