@@ -9,18 +9,20 @@ import Text from "./Text";
 import useAnnouncement from "./useAnnouncement";
 
 /**
- * Confirms a destructive action, and is open for as long as it is mounted. It
- * cannot be cancelled while `isPending`.
+ * Confirms an irreversible action, and is open for as long as it is mounted.
+ * It cannot be cancelled while `isPending`.
  */
 export default function ConfirmDialog({
   title,
   body,
   confirmLabel,
+  confirmMode = "danger",
   cancelLabel = t("common.cancel"),
   errorMessage,
   isPending = false,
   onConfirm,
   onCancel,
+  children,
 }) {
   useAnnouncement(title);
 
@@ -41,6 +43,7 @@ export default function ConfirmDialog({
           <Text role="heading" variant="headlineSmall">
             {title}
           </Text>
+          {children}
           <Text color="onSurfaceVariant">{body}</Text>
           {errorMessage && (
             <Banner
@@ -51,7 +54,7 @@ export default function ConfirmDialog({
           )}
           <View style={styles.actions}>
             <Button
-              mode="danger"
+              mode={confirmMode}
               label={confirmLabel}
               isLoading={isPending}
               onPress={() => onConfirm()}
