@@ -22,7 +22,7 @@ export default function AdsSection() {
         onChange={(value) =>
           useUsageStore.setState({ sessionRefreshesLeft: value })
         }
-        onSlidingComplete={() => restartPoller("strikes")}
+        onRelease={() => restartPoller("strikes")}
       />
       <ChoiceRow
         title="Rewarded ad"

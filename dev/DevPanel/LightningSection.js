@@ -1,6 +1,8 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import EmptyState from "~/components/EmptyState";
+import RadioRow from "~/components/RadioRow";
 import Section from "~/components/Section";
 import useLocatedPlaces from "~/hooks/useLocatedPlaces";
 import { formatCount, formatDirection } from "~/i18n/formatNumbers";
@@ -10,7 +12,6 @@ import { restartAllPollers } from "~/stores/polling";
 
 import { injectStrike, startStorm } from "../shell/devServer";
 import ActionRow from "./controls/ActionRow";
-import ChoiceRow from "./controls/ChoiceRow";
 import SliderRow from "./controls/SliderRow";
 
 async function injectStrikeNear(place, distanceValue) {
@@ -48,12 +49,16 @@ export default function LightningSection() {
   return (
     <Section title="Lightning">
       {places.length > 1 && (
-        <ChoiceRow
-          title="Place"
-          labels={Object.fromEntries(places.map(({ id, name }) => [id, name]))}
-          value={place.id}
-          onChange={setPlaceId}
-        />
+        <View role="radiogroup" aria-label="Place">
+          {places.map(({ id, name }) => (
+            <RadioRow
+              key={id}
+              title={name}
+              isSelected={id === place.id}
+              onPress={() => setPlaceId(id)}
+            />
+          ))}
+        </View>
       )}
       <SliderRow
         title="Strike distance"

@@ -1,15 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 
 import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 
 import { describeError } from "../../shell/devServer";
 
-/** Runs `action`. The text that it resolves to, or its error, replaces `description`. */
+/** Runs `action`, and shows its text result or error until `description` changes. */
 export default function ActionRow({ icon, title, description, action }) {
-  const { mutate, isPending, data, error } = useMutation({
+  const { mutate, reset, isPending, data, error } = useMutation({
     mutationFn: action,
   });
+  useEffect(() => reset(), [description, reset]);
 
   return (
     <ListRow

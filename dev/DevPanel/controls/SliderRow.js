@@ -3,9 +3,17 @@ import { StyleSheet, View } from "react-native";
 import Slider from "~/components/Slider";
 import Text from "~/components/Text";
 
-/** Takes the props of `Slider`. `suffix` follows the displayed value. */
-export default function SliderRow({ title, suffix = "", ...props }) {
-  const valueText = `${props.value}${suffix}`;
+/** `suffix` follows the displayed value. */
+export default function SliderRow({
+  title,
+  suffix = "",
+  min,
+  max,
+  value,
+  onChange,
+  onRelease,
+}) {
+  const valueText = `${value}${suffix}`;
 
   return (
     <View>
@@ -15,7 +23,17 @@ export default function SliderRow({ title, suffix = "", ...props }) {
           {valueText}
         </Text>
       </View>
-      <Slider label={title} valueText={valueText} step={1} {...props} />
+      {/* Shifted by `min`, because the slider draws a value of 0 at its minimum. */}
+      <Slider
+        label={title}
+        valueText={valueText}
+        min={0}
+        max={max - min}
+        step={1}
+        value={value - min}
+        onChange={(offset) => onChange(min + offset)}
+        onSlidingComplete={onRelease}
+      />
     </View>
   );
 }
