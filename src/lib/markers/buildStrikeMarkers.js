@@ -14,6 +14,8 @@ const COUNT_ZOOM_FACTOR = 3;
 const STYLES = {
   normal: { layOut: layOutNormalStyle, maxMarkerCount: 400 },
   dot: { layOut: layOutDotStyle, maxMarkerCount: 1000 },
+  // The Normal symbols without count circles, which would hide a replay's ages.
+  unclustered: { layOut: layOutDotStyle, maxMarkerCount: 400 },
 };
 
 /** Newer age bands draw on top, and strong strikes on top of their band. */
@@ -63,7 +65,7 @@ function buildCountMarker(cluster, bbox, symbolOptions) {
  * @param {object[]} options.strikes Already filtered, in any order.
  * @param {import("~/lib/viewport/types").Bbox} options.bbox The whole map view.
  * @param {number} options.widthDp The width of `bbox` on screen.
- * @param {"normal" | "dot"} options.style
+ * @param {"normal" | "dot" | "unclustered"} options.style
  * @param {number} options.nowMs Server time.
  * @param {boolean} [options.isStale] Draws every symbol grey.
  * @param {string[]} [options.pinnedIds] The ids of the closest and the selected
