@@ -8,7 +8,6 @@ import { SPRITE_ALTITUDE_KM } from "~/lib/sprites/constants";
 import { useServices } from "~/services/ServicesContext";
 
 import { formatRoundedDistance, formatSpriteRange } from "./formatMeasurements";
-import LightningBanner from "./LightningBanner";
 import LiveGuidance from "./LiveGuidance";
 import OutdatedLocationBanner from "./OutdatedLocationBanner";
 
@@ -27,7 +26,6 @@ export default function AimContent({ myLocation, strike }) {
           distance: formatDistance(target.distanceKm, unit),
         })}
       </Caption>
-      <LightningBanner place={myLocation} />
       <OutdatedLocationBanner />
       <LiveGuidance target={target} />
       <Caption isCentered>

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+
 import Banner from "~/components/Banner";
 import useProximity from "~/hooks/useProximity";
 import { t } from "~/i18n";
@@ -21,5 +23,13 @@ export default function LightningBanner({ place }) {
   const message = t(`cameraAim.lightning.${getMessageKey(status)}`, {
     radius: formatRadius(place),
   });
-  return <Banner tone={tone} icon={icon} message={message} />;
+  return (
+    <View style={styles.container}>
+      <Banner tone={tone} icon={icon} message={message} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: 16, paddingBottom: 8 },
+});

@@ -6,17 +6,20 @@ import { MAX_CANDIDATE_COUNT } from "~/lib/sprites/constants";
 
 export default function LoadingList() {
   return (
-    <DividedList>
-      {Array.from({ length: MAX_CANDIDATE_COUNT }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={28} height={28} />
-          <View style={styles.text}>
-            <Skeleton width={64} height={16} />
-            <Skeleton width={160} height={13} />
+    <>
+      <DividedList>
+        {Array.from({ length: MAX_CANDIDATE_COUNT }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <Skeleton width={28} height={28} />
+            <View style={styles.text}>
+              <Skeleton width={64} height={16} />
+              <Skeleton width={160} height={13} />
+            </View>
           </View>
-        </View>
-      ))}
-    </DividedList>
+        ))}
+      </DividedList>
+      <Skeleton width="100%" height={36} />
+    </>
   );
 }
 
