@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import { setApiUrl } from "~/network/client";
 
 import fetchCurrentModel from "./fetchCurrentModel";
+import keepNewerProximity from "./keepNewerProximity";
 import { parseMapUrl } from "./mapUrl";
 import { readModel, writeModel } from "./modelStorage";
 
@@ -41,8 +42,11 @@ export function createWidgetService({ apiUrl, secrets }) {
   const { drawWidgets, registerUpdateHandler } = loadPlatformWidgets();
   let updateCount = 0;
 
-  async function update(model) {
+  async function update(nextModel) {
     updateCount += 1;
+    const initialUpdateCount = updateCount;
+    const model = keepNewerProximity(nextModel, await readModel());
+    if (updateCount !== initialUpdateCount) return;
     await Promise.all([writeModel(model), drawWidgets(model)]);
   }
 

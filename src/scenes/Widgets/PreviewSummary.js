@@ -18,6 +18,11 @@ export default function PreviewSummary({ view, size, phoneTimeMs }) {
   }
 
   const hasAge = strike.phoneTimeMs !== undefined && Platform.OS !== "android";
+  const age = hasAge && formatAge(phoneTimeMs - strike.phoneTimeMs);
+  const detail = [strike[size].detail, age]
+    .filter(Boolean)
+    .join(size === "medium" ? " · " : "\n");
+
   return (
     <>
       <PreviewText variant="displaySmall" color={strike.color}>
@@ -26,10 +31,7 @@ export default function PreviewSummary({ view, size, phoneTimeMs }) {
           {` ${strike[size].suffix}`}
         </PreviewText>
       </PreviewText>
-      <PreviewText>{strike[size].detail}</PreviewText>
-      {hasAge && (
-        <PreviewText>{formatAge(phoneTimeMs - strike.phoneTimeMs)}</PreviewText>
-      )}
+      <PreviewText>{detail}</PreviewText>
       {caveat && (
         <PreviewText variant="labelSmall" color={caveat.color}>
           {caveat.text}

@@ -76,6 +76,17 @@ export default function StrikeWidget(props, environment) {
     </HStack>
   );
 
+  const age = strike && strike.phoneTimeMs && (
+    <HStack spacing={3}>
+      {renderText(labels.age)}
+      <Text
+        date={new Date(strike.phoneTimeMs)}
+        dateStyle="relative"
+        modifiers={getTextModifiers({})}
+      />
+    </HStack>
+  );
+
   const summary = strike ? (
     <VStack alignment="leading" spacing={0}>
       <HStack alignment="firstTextBaseline" spacing={4}>
@@ -86,17 +97,11 @@ export default function StrikeWidget(props, environment) {
         })}
         {renderText(strike[size].suffix, { size: 17, color: strike.color })}
       </HStack>
-      {renderText(strike[size].detail)}
-      {strike.phoneTimeMs && (
-        <HStack spacing={3}>
-          {renderText(labels.age)}
-          <Text
-            date={new Date(strike.phoneTimeMs)}
-            dateStyle="relative"
-            modifiers={getTextModifiers({})}
-          />
-        </HStack>
-      )}
+      <HStack spacing={8}>
+        {renderText(strike[size].detail)}
+        {size === "medium" && age}
+      </HStack>
+      {size === "small" && age}
       {caveat &&
         renderText(caveat.text, { weight: "semibold", color: caveat.color })}
     </VStack>

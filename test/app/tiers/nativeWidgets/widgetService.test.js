@@ -8,11 +8,11 @@ import { createCredentials } from "~/network/credentials";
 import { createWidgetService } from "~/widgets";
 import * as androidWidgets from "~/widgets/android";
 import * as iosWidgets from "~/widgets/ios";
-import { buildStrike } from "~test/builders";
+import { buildFeed, buildStrike, getIsoTime } from "~test/builders";
 import createFakeApi from "~test/createFakeApi";
 
 import secrets from "../../../../dev/fakes/secrets";
-import { buildModel, MARINA } from "./widgetStates";
+import { buildModel, MARINA, STORM } from "./widgetStates";
 
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1 },
@@ -106,6 +106,27 @@ describe("the background task", () => {
     await Promise.all([runBackgroundTask(), service.update(null)]);
 
     expect(getDrawnModel()).toBeNull();
+  });
+});
+
+describe("update with older data than the stored model", () => {
+  const outdatedQuiet = { feed: buildFeed({ coveredUntil: getIsoTime(-15) }) };
+
+  it("keeps the stored strike for the same circle", async () => {
+    const { service } = await restartWithModel(buildModel(STORM));
+
+    await service.update(buildModel(outdatedQuiet));
+
+    expect(getDrawnModel()).toEqual(buildModel(STORM));
+  });
+
+  it("drops the stored strike for another circle", async () => {
+    const { service } = await restartWithModel(buildModel(STORM));
+    const model = buildModel(outdatedQuiet, { place: { ...MARINA, lat: 30 } });
+
+    await service.update(model);
+
+    expect(getDrawnModel()).toEqual(model);
   });
 });
 
