@@ -71,4 +71,4 @@ export default function Offer({ onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ outcome: { marginBottom: 20 } });
+const styles = StyleSheet.create({ outcome: { marginBottom: 8 } });

@@ -64,5 +64,10 @@ export default function Plans({ products, status, isBusy, onPurchase }) {
 }
 
 const styles = StyleSheet.create({
-  plans: { flexDirection: "row", flexWrap: "wrap", gap: 12, marginBottom: 12 },
+  plans: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 12,
+    marginVertical: 12,
+  },
 });
