@@ -5,7 +5,7 @@ import { STRIKE_RETENTION_MS } from "../strikes/constants.js";
 import { DAY_MS, MINUTE_MS } from "../time/durations.js";
 
 const INACTIVE_DEVICE_RETENTION_MS = 180 * DAY_MS;
-const ROWS_PER_TRANSACTION = 500;
+const ROWS_PER_TRANSACTION = 200;
 
 /** Creates the job that deletes expired rows, in transactions short enough not to delay alerts. */
 export default function createPruningJob(services) {

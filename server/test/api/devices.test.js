@@ -94,7 +94,7 @@ describe("PUT /devices/{deviceId}/places", () => {
     const server = await createTestServer({ devices: [device] });
     await server.replacePlaces(device, [device.places[0], buildPlace()]);
     const places = [
-      buildPlace({ name: "Home" }),
+      buildPlace({ kind: "myLocation", lastLocationAt: getMinuteTimestamp(0) }),
       { ...device.places[0], name: "Dock" },
     ];
 
