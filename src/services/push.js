@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { t } from "~/i18n";
 
 import getPermissionStatus from "./getPermissionStatus";
-import recordNotificationTap from "./recordNotificationTap";
+import { recordNotificationTap } from "./notificationTaps";
 
 // The server names the same channel in each FCM message.
 const CHANNEL_ID = "lightning-alerts";

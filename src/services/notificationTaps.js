@@ -18,9 +18,13 @@ async function storeTapKey(tapKey) {
  * Taps are stored because Android delivers the launch intent again whenever it
  * restores the app from the list of recent apps.
  */
-export default function recordNotificationTap({ request, date }) {
+export function recordNotificationTap({ request, date }) {
   // The identifier alone repeats for every alert of one place.
   const tapKey = `${request.identifier}:${date}`;
   queueTail = queueTail.then(() => storeTapKey(tapKey)).catch(() => true);
   return queueTail;
+}
+
+export function deleteNotificationTaps() {
+  return AsyncStorage.removeItem(STORAGE_KEY);
 }
