@@ -19,7 +19,7 @@ const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 export default function useHistoryReport(place) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const nowMs = useServerNow(REFRESH_INTERVAL_MS);
+  const nowMs = useServerNow(isFocused ? REFRESH_INTERVAL_MS : null);
   const circle = getPlaceCircle(place);
   const { timeZone } = getRegionalSettings();
 

@@ -18,7 +18,7 @@ export default function ControlsSkeleton() {
         <Skeleton width={112} height={44} />
       </View>
       <Caption>{t("replay.loading")}</Caption>
-      <Skeleton width="100%" height={68} />
+      <Skeleton width="100%" height={66} />
       <View style={styles.row}>
         <Skeleton width={56} height={16} />
         <Skeleton width={56} height={16} />

@@ -10,13 +10,15 @@ import { t } from "~/i18n";
 import { formatStormSize, formatWeekday } from "~/i18n/formatStorms";
 import { getServerNowMs } from "~/stores/clock";
 
+import KeyButton from "./KeyButton";
+
 function getTitle({ start }, nowMs) {
   return isSameDay(start, nowMs)
     ? t("replay.titleToday")
     : t("replay.title", { weekday: formatWeekday(start, nowMs) });
 }
 
-export default function Header({ place, storm }) {
+export default function Header({ place, storm, onOpenKey }) {
   const navigation = useNavigation();
   return (
     <Card isFloating style={styles.card}>
@@ -29,13 +31,14 @@ export default function Header({ place, storm }) {
         <Text role="heading" variant="titleMedium">
           {getTitle(storm, getServerNowMs())}
         </Text>
-        <Caption>
-          {t("replay.subtitle", {
-            name: place.name,
-            size: formatStormSize(storm),
-          })}
-        </Caption>
+        <View accessible style={styles.details}>
+          <Caption color="onSurface" numberOfLines={1}>
+            {place.name}
+          </Caption>
+          <Caption>{formatStormSize(storm)}</Caption>
+        </View>
       </View>
+      <KeyButton onOpen={onOpenKey} />
     </Card>
   );
 }
@@ -44,8 +47,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: 4,
+    paddingHorizontal: 2,
     paddingVertical: 7,
   },
   text: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 });

@@ -5,18 +5,20 @@ import { useReducedMotion } from "react-native-reanimated";
 import { t } from "~/i18n";
 import buildPlaceMarkers from "~/lib/markers/buildPlaceMarkers";
 import buildStrikeMarkers from "~/lib/markers/buildStrikeMarkers";
-import findMarkerAt from "~/lib/markers/findMarkerAt";
 import { getPlaceCircle } from "~/lib/places/circle";
 import { getFrameStrikes } from "~/lib/replay/frames";
 import { useServices } from "~/services/ServicesContext";
 import { useFiltersStore } from "~/stores/filters";
 import { useTheme } from "~/theme";
 
-/** Draws the storm at `timeMs` in the live map's style, without its filters. */
+// A count circle has its newest strike's colour, so it would hide the ageing.
+const REPLAY_STYLES = { normal: "unclustered", dot: "dot" };
+
+/** Draws the storm at `timeMs` with the live map's symbols, unfiltered. */
 function ReplayMap({ place, strikes, timeMs, viewport }) {
   const { Map } = useServices();
   const { dark: isDark } = useTheme();
-  const style = useFiltersStore((state) => state.style);
+  const style = useFiltersStore((state) => REPLAY_STYLES[state.style]);
   const isMotionReduced = useReducedMotion();
   const { bbox, widthDp } = viewport;
 
@@ -31,11 +33,6 @@ function ReplayMap({ place, strikes, timeMs, viewport }) {
     }),
   ];
 
-  function handlePress(point) {
-    const marker = findMarkerAt({ markers, point, bbox, widthDp });
-    if (marker?.zoomRegion) viewport.frameRegion(marker.zoomRegion);
-  }
-
   return (
     <View testID="replay-map" style={StyleSheet.absoluteFill}>
       <Map
@@ -47,7 +44,6 @@ function ReplayMap({ place, strikes, timeMs, viewport }) {
         markers={markers}
         circles={[getPlaceCircle(place)]}
         onRegionChange={viewport.handleRegionChange}
-        onPress={handlePress}
       />
     </View>
   );

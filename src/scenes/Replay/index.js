@@ -9,8 +9,8 @@ import Controls from "./Controls";
 import ControlsSkeleton from "./ControlsSkeleton";
 import Header from "./Header";
 import LoadError from "./LoadError";
-import MapButtons from "./MapButtons";
 import Panel from "./Panel";
+import RecenterButton from "./RecenterButton";
 import ReplayMap from "./ReplayMap";
 import useFrameTime from "./useFrameTime";
 import usePlayback from "./usePlayback";
@@ -45,9 +45,13 @@ export default function Replay() {
         onLayout={viewport.handleTopLayout}
         style={[styles.header, { paddingTop: insets.top + 8 }]}
       >
-        <Header place={place} storm={storm} />
+        <Header
+          place={place}
+          storm={storm}
+          onOpenKey={() => playback.dispatch({ type: "pause" })}
+        />
       </View>
-      <MapButtons place={place} viewport={viewport} />
+      <RecenterButton place={place} onPress={viewport.resetCamera} />
       <Panel onLayout={viewport.handleBottomLayout}>
         {loadStatus === "loading" && <ControlsSkeleton />}
         {["failed", "expired"].includes(loadStatus) && (

@@ -27,7 +27,7 @@ export default function useReplayViewport(place) {
       padding: { top, bottom },
       bbox: getViewportBbox(region, size, { top, bottom }),
       widthDp: size.width,
-      frameRegion: (target) => setCameraTarget({ ...target }),
+      resetCamera: () => setCameraTarget({ ...initialRegion }),
       handleRegionChange: setRegion,
       handleTopLayout: ({ nativeEvent }) => setTop(nativeEvent.layout.height),
       handleBottomLayout: ({ nativeEvent }) =>

@@ -1,9 +1,5 @@
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
-
-import Button from "~/components/Button";
+import ConfirmDialog from "~/components/ConfirmDialog";
 import FeatureRow from "~/components/FeatureRow";
-import Text from "~/components/Text";
 import useTierLimits from "~/hooks/useTierLimits";
 import { t } from "~/i18n";
 import { formatStormSize } from "~/i18n/formatStorms";
@@ -20,37 +16,22 @@ export default function FreeReplayDialog({
   const { replayIntervalMs } = useTierLimits();
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="headlineSmall">
-            {t("history.freeReplay.title")}
-          </Text>
-          <FeatureRow
-            icon="lightning-bolt"
-            title={period}
-            body={formatStormSize(storm)}
-          />
-          <Text color="onSurfaceVariant">
-            {t("history.freeReplay.body", {
-              days: replayIntervalMs / DAY_MS,
-              date: formatDate(nowMs + replayIntervalMs),
-            })}
-          </Text>
-          <View>
-            <Button
-              label={t("history.freeReplay.confirm")}
-              onPress={onConfirm}
-            />
-            <Button mode="text" label={t("common.cancel")} onPress={onCancel} />
-          </View>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <ConfirmDialog
+      title={t("history.freeReplay.title")}
+      body={t("history.freeReplay.body", {
+        days: replayIntervalMs / DAY_MS,
+        date: formatDate(nowMs + replayIntervalMs),
+      })}
+      confirmLabel={t("history.freeReplay.confirm")}
+      confirmMode="filled"
+      onConfirm={onConfirm}
+      onCancel={onCancel}
+    >
+      <FeatureRow
+        icon="lightning-bolt"
+        title={period}
+        body={formatStormSize(storm)}
+      />
+    </ConfirmDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { maxHeight: "90%" },
-  content: { gap: 16, paddingHorizontal: 20, paddingBottom: 12 },
-});

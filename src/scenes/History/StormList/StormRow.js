@@ -9,12 +9,17 @@ import { formatStormSize } from "~/i18n/formatStorms";
 import { defineStyles } from "~/theme";
 
 const MIN_LABELED_WIDTH_DP = 360;
+const MAX_BAR_WIDTH_DP = 168;
 
-/** A minor storm has a lower row and a less prominent button. */
+/**
+ * A major storm has a bar of `relativeSize` (0 to 1). A minor storm has a
+ * lower row and a less prominent button.
+ */
 export default function StormRow({
   storm,
   period,
   isMinor,
+  relativeSize,
   accessKind,
   onReplay,
 }) {
@@ -33,6 +38,11 @@ export default function StormRow({
       <View accessible style={styles.text}>
         <Text variant={isMinor ? "labelMedium" : "titleSmall"}>{period}</Text>
         <Caption>{formatStormSize(storm)}</Caption>
+        {!isMinor && (
+          <View
+            style={[styles.sizeBar, { width: relativeSize * MAX_BAR_WIDTH_DP }]}
+          />
+        )}
       </View>
       {hasButtonLabel ? (
         <Button
@@ -62,6 +72,14 @@ const useStyles = defineStyles(({ colors }) => ({
   },
   minorRow: { paddingVertical: 4 },
   text: { flex: 1 },
+  sizeBar: {
+    minWidth: 4,
+    height: 4,
+    marginTop: 5,
+    marginBottom: 2,
+    borderRadius: 2,
+    backgroundColor: colors.chartBar,
+  },
   labeledButton: { gap: 4, minHeight: 48, paddingLeft: 12 },
   tonalButton: { backgroundColor: colors.primaryContainer },
 }));

@@ -30,6 +30,7 @@ export default function StormList({ report, selectedDay, place, nowMs }) {
   const groups = Object.entries(partitionStorms(storms, nowMs)).filter(
     ([, groupStorms]) => groupStorms.length > 0,
   );
+  const maxCount = Math.max(...report.storms.map((storm) => storm.count));
 
   function formatPeriod(storm) {
     const isOngoing = isStormOngoing(storm, nowMs);
@@ -50,6 +51,7 @@ export default function StormList({ report, selectedDay, place, nowMs }) {
               storm={storm}
               period={formatPeriod(storm)}
               isMinor={groupName === "minor"}
+              relativeSize={storm.count / maxCount}
               accessKind={gate.access.kind}
               onReplay={() => gate.requestReplay(storm)}
             />

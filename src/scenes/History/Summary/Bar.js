@@ -9,7 +9,7 @@ import Animated, {
 import { useTheme } from "~/theme";
 
 /** Grows once, on mount. Reanimated skips that when motion is reduced. */
-export default function Bar({ heightDp, color, isDimmed }) {
+export default function Bar({ heightDp, color }) {
   const { colors } = useTheme();
   const scale = useSharedValue(0);
   const growthStyle = useAnimatedStyle(() => ({
@@ -24,7 +24,6 @@ export default function Bar({ heightDp, color, isDimmed }) {
     <Animated.View
       style={[
         styles.bar,
-        isDimmed && styles.dimmed,
         { height: heightDp, backgroundColor: colors[color] },
         growthStyle,
       ]}
@@ -34,5 +33,4 @@ export default function Bar({ heightDp, color, isDimmed }) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 6, borderRadius: 7, transformOrigin: "bottom" },
-  dimmed: { opacity: 0.45 },
 });

@@ -31,7 +31,6 @@ export default function DayColumn({
   barHeightDp,
   isCurrent,
   isSelected,
-  isDimmed,
   nowMs,
   onPress,
 }) {
@@ -64,11 +63,7 @@ export default function DayColumn({
     >
       <ColumnLabel isEmphasized={isCurrent}>{countText}</ColumnLabel>
       <View style={styles.mark}>
-        <Bar
-          heightDp={barHeightDp}
-          color={isCurrent ? barColor : "outline"}
-          isDimmed={isDimmed}
-        />
+        <Bar heightDp={barHeightDp} color={isCurrent ? barColor : "outline"} />
       </View>
       <ColumnLabel isEmphasized={isToday || isSelected}>
         {weekdayText}

@@ -42,7 +42,6 @@ export default function Summary({
             barHeightDp={(day.strikeCount / maxCount) * MAX_BAR_HEIGHT_DP}
             isCurrent={report.isCurrent}
             isSelected={day === selectedDay}
-            isDimmed={Boolean(selectedDay) && day !== selectedDay}
             nowMs={nowMs}
             onPress={() => onSelectDate(day === selectedDay ? null : day.date)}
           />
