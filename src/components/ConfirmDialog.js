@@ -3,7 +3,6 @@ import { Dialog, Portal } from "react-native-paper";
 
 import { t } from "~/i18n";
 
-import Banner from "./Banner";
 import Button from "./Button";
 import Text from "./Text";
 import useAnnouncement from "./useAnnouncement";
@@ -25,6 +24,7 @@ export default function ConfirmDialog({
   children,
 }) {
   useAnnouncement(title);
+  useAnnouncement(errorMessage);
 
   return (
     <Portal>
@@ -46,11 +46,9 @@ export default function ConfirmDialog({
           {children}
           <Text color="onSurfaceVariant">{body}</Text>
           {errorMessage && (
-            <Banner
-              tone="error"
-              icon="alert-circle-outline"
-              message={errorMessage}
-            />
+            <Text role="alert" variant="titleSmall" color="error">
+              {errorMessage}
+            </Text>
           )}
           <View style={styles.actions}>
             <Button

@@ -19,5 +19,5 @@ export default function AlertFixButton({ fix, place, hint }) {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 48, paddingHorizontal: 14 },
+  button: { minWidth: 80, minHeight: 48, paddingHorizontal: 14 },
 });

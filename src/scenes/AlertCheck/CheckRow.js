@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
@@ -24,13 +24,17 @@ export default function CheckRow({ title, description, severity, fix, place }) {
   );
 
   return (
-    <ListRow
-      leading={icon}
-      title={title}
-      description={description}
-      trailing={
-        fix && <AlertFixButton fix={fix} place={place} hint={description} />
-      }
-    />
+    <View>
+      <ListRow leading={icon} title={title} description={description} />
+      {fix && (
+        <View style={styles.fix}>
+          <AlertFixButton fix={fix} place={place} hint={description} />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fix: { alignItems: "flex-start", marginLeft: 36, marginBottom: 12 },
+});

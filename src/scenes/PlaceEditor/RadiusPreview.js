@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import Caption from "~/components/Caption";
@@ -12,7 +12,6 @@ import { useServices } from "~/services/ServicesContext";
 import { useMapStore } from "~/stores/map";
 import { defineStyles, useTheme } from "~/theme";
 
-const HEIGHT_FRACTION = 0.26;
 // The zoom changes in steps, so that the circle visibly grows with the slider.
 const SPAN_STEPS_KM = [25, 50, 115];
 const MIN_SPAN_PER_RADIUS = 2.25;
@@ -40,7 +39,6 @@ export default function RadiusPreview({ kind, position, radius, onMove }) {
   const styles = useStyles();
   const { Map } = useServices();
   const { dark: isDark } = useTheme();
-  const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const lastRegion = useMapStore((state) => state.lastRegion);
   const radiusKm = getRadiusKm(radius);
@@ -49,7 +47,7 @@ export default function RadiusPreview({ kind, position, radius, onMove }) {
 
   return (
     <View style={styles.preview}>
-      <View style={[styles.frame, { height: height * HEIGHT_FRACTION }]}>
+      <View style={styles.frame}>
         <Map
           accessibilityLabel={t("placeEditor.map.label")}
           initialRegion={cameraTarget ?? lastRegion ?? WORLD_REGION}
@@ -69,6 +67,7 @@ export default function RadiusPreview({ kind, position, radius, onMove }) {
 const useStyles = defineStyles(({ colors }) => ({
   preview: { gap: 6 },
   frame: {
+    aspectRatio: 16 / 9,
     overflow: "hidden",
     borderRadius: 20,
     borderWidth: 1,

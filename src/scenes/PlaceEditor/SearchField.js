@@ -8,6 +8,7 @@ import OutlinedInput from "./OutlinedInput";
 
 // The limit of the `q` parameter of /geocode.
 const MAX_QUERY_LENGTH = 200;
+const ICON_SLOT_WIDTH_DP = 48;
 
 /** Takes the focus when the form is submitted without a position. */
 export default function SearchField({ positionField: { ref }, search }) {
@@ -24,7 +25,7 @@ export default function SearchField({ positionField: { ref }, search }) {
         autoCorrect={false}
         enterKeyHint="search"
         borderRadius={28}
-        contentStyle={[styles.input, search.text !== "" && styles.clearable]}
+        contentStyle={{ paddingHorizontal: ICON_SLOT_WIDTH_DP }}
       />
       <Icon name="magnify" style={styles.icon} />
       {search.text !== "" && (
@@ -43,8 +44,6 @@ export default function SearchField({ positionField: { ref }, search }) {
 
 const styles = StyleSheet.create({
   field: { justifyContent: "center" },
-  input: { paddingLeft: 48 },
-  clearable: { paddingRight: 48 },
   icon: { position: "absolute", left: 16, pointerEvents: "none" },
   clearButton: { position: "absolute", right: 4 },
 });

@@ -4,14 +4,14 @@ import { StyleSheet, View } from "react-native";
 import useAlertConditions from "~/hooks/useAlertConditions";
 import useServerNow from "~/hooks/useServerNow";
 import getAlertBlocker from "~/lib/alerts/getAlertBlocker";
-import { DAY_MS, SECOND_MS } from "~/lib/time/durations";
+import { SECOND_MS } from "~/lib/time/durations";
 
 import PlaceRow from "./PlaceRow";
 
 export default function PlaceList() {
   const conditions = useAlertConditions();
   // The tab stays mounted while it is hidden, where a tick is wasted work.
-  const nowMs = useServerNow(useIsFocused() ? SECOND_MS : DAY_MS);
+  const nowMs = useServerNow(useIsFocused() ? SECOND_MS : null);
 
   return (
     <View style={styles.list}>
