@@ -25,6 +25,7 @@ const MAX_BODY_SIZE = "16kb";
 // Higher levels cost several times the CPU for slightly smaller responses.
 const COMPRESSION_OPTIONS = {
   level: zlibConstants.Z_BEST_SPEED,
+  chunkSize: 64 * 1024,
   brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 

@@ -79,6 +79,7 @@ export default class StrikeCell {
   getStrike(index) {
     const { type, polarity } = STRIKE_CLASSES[this.getClassIndex(index)];
     return {
+      sequence: this.getSequence(index),
       id: this.#ids[index],
       timeMs: this.getTimeMs(index),
       lat: this.getLat(index),

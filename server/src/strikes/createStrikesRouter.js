@@ -1,6 +1,7 @@
 import { Router } from "express";
 import { parseBbox } from "../geo/bbox.js";
 import HttpError from "../http/HttpError.js";
+import createViewportFormatter from "./createViewportFormatter.js";
 
 function parseBboxParameter(text) {
   try {
@@ -11,11 +12,16 @@ function parseBboxParameter(text) {
 }
 
 export default function createStrikesRouter({ viewportService }) {
+  const formatViewport = createViewportFormatter();
+
   return Router().get("/strikes", (request, response) => {
     const { sinceMin, cursor } = request.query;
     const bbox = parseBboxParameter(request.query.bbox);
-    response.json(
-      viewportService.getViewportStrikes({ bbox, sinceMin, cursor }),
-    );
+    const viewport = viewportService.getViewportStrikes({
+      bbox,
+      sinceMin,
+      cursor,
+    });
+    response.type("json").send(formatViewport(viewport));
   });
 }

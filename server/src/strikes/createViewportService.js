@@ -2,7 +2,6 @@ import { hash, randomUUID } from "node:crypto";
 import { MINUTE_MS } from "../time/durations.js";
 import { MAX_RESPONSE_STRIKE_COUNT } from "./constants.js";
 import createStrikeSampler from "./createStrikeSampler.js";
-import serializeStrike from "./serializeStrike.js";
 
 const CURSOR_SCOPE_LENGTH = 16;
 const CURSOR_PATTERN = /^(?<scope>\w+)-(?<sequence>\d+)$/;
@@ -44,7 +43,7 @@ export default function createViewportService({
   }
 
   return {
-    /** Returns the API's ViewportStrikes. */
+    /** Returns the API's ViewportStrikes, with its strikes not yet serialized. */
     getViewportStrikes({ bbox, sinceMin, cursor }) {
       const viewport = { bbox, sinceMs: clock.now() - sinceMin * MINUTE_MS };
       const scope = getCursorScope(bbox, sinceMin);
@@ -54,9 +53,8 @@ export default function createViewportService({
         cursorSequence ?? 0,
       );
       const isSampled = totalCount > MAX_RESPONSE_STRIKE_COUNT;
-      const selectedStrikes = isSampled ? sampleStrikes(viewport) : strikes;
       return {
-        strikes: selectedStrikes.map(serializeStrike),
+        strikes: isSampled ? sampleStrikes(viewport) : strikes,
         totalCount,
         isSampled,
         isIncremental: !isSampled && cursorSequence !== null,

@@ -20,23 +20,30 @@ async function setUpStrikes(strikeOverrides) {
 }
 
 describe("GET /strikes", () => {
-  it("returns a strike with the API's fields only", async () => {
+  // This route sends preformatted JSON, which the response validator does not see.
+  it("returns exactly the fields of ViewportStrikes", async () => {
     const server = await setUpStrikes([{ id: "s1", lat: 28, lon: -82.5 }]);
+    const time = getMinuteTimestamp(0);
 
-    const { strikes } = await server.getJson("/strikes", { bbox });
-
-    expect(strikes).toEqual([
-      {
-        id: "s1",
-        time: getMinuteTimestamp(0),
-        lat: 28,
-        lon: -82.5,
-        type: "ground",
-        polarity: "neg",
-        peakCurrentKA: 20,
-        source: "feed",
-      },
-    ]);
+    expect(await server.getJson("/strikes", { bbox })).toEqual({
+      strikes: [
+        {
+          id: "s1",
+          time,
+          lat: 28,
+          lon: -82.5,
+          type: "ground",
+          polarity: "neg",
+          peakCurrentKA: 20,
+          source: "feed",
+        },
+      ],
+      totalCount: 1,
+      isSampled: false,
+      isIncremental: false,
+      cursor: expect.any(String),
+      feed: { status: "live", coveredSince: time, coveredUntil: time },
+    });
   });
 
   it.each([
