@@ -40,6 +40,7 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: "latest" },
     settings: {
+      "import/internal-regex": "^~",
       "import/resolver": {
         alias: {
           map: [
@@ -53,6 +54,23 @@ module.exports = defineConfig([
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
       "import/no-restricted-paths": ["error", { zones: importZones }],
+    },
+  },
+  {
+    files: ["src/**", "dev/**", "test/**"],
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: [
+            ["builtin", "external"],
+            "internal",
+            ["parent", "sibling", "index"],
+          ],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
     },
   },
   {

@@ -14,7 +14,6 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/test"],
-    testMatch: ["**/*.test.js"],
     setupFiles: ["react-native-gesture-handler/jestSetup.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setUpEnvironment.js"],
     moduleNameMapper: {

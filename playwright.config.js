@@ -20,6 +20,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(
       name: `screenshots-${size}-${colorScheme}`,
       testDir: "e2e/screenshots",
       fullyParallel: true,
+      metadata: { hasInsets: size === "large" },
       use: { viewport, colorScheme, deviceScaleFactor: 2 },
     })),
 );
@@ -46,6 +47,11 @@ module.exports = defineConfig({
       use: { viewport: VIEWPORTS.large },
     },
     ...screenshotProjects,
+    {
+      ...screenshotProjects[0],
+      name: "screenshots-large-text",
+      metadata: { hasInsets: true, textScale: 2 },
+    },
   ],
   webServer: [
     {

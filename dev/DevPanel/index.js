@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { useFakeLocationStore } from "../fakes/location";
 import AdsSection from "./AdsSection";
 import BillingSection from "./BillingSection";
 import FaultsSection from "./FaultsSection";
@@ -10,6 +9,7 @@ import PermissionsSection from "./PermissionsSection";
 import PositionSection from "./PositionSection";
 import PushesSection from "./PushesSection";
 import ResetSection from "./ResetSection";
+import { useFakeLocationStore } from "../fakes/location";
 
 /** Drives the dev server and the fakes, in two columns where they fit. */
 export default function DevPanel({ isOnPhone = false }) {

@@ -5,10 +5,10 @@ import { Pane, Polygon, Polyline } from "react-leaflet";
 
 import { useTheme } from "~/theme";
 
-import tampaRoads from "../../server/dev/tampaRoads.json";
 import encodedBorders from "./data/borders.json";
 import encodedLand from "./data/land.json";
 import useMapView from "./useMapView";
+import tampaRoads from "../../server/dev/tampaRoads.json";
 
 const PANE_NAME = "base";
 // Below Leaflet's tile pane (200), which holds the radar.

@@ -7,8 +7,8 @@ import {
 
 import { defineStyles } from "~/theme";
 
-import createFakeStore from "../fakes/createFakeStore";
 import SystemBars from "./SystemBars";
+import createFakeStore from "../fakes/createFakeStore";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };

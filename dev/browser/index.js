@@ -8,10 +8,10 @@ import { defineStyles } from "~/theme";
 import DevPanel from "../DevPanel";
 import fakes from "../fakes";
 import PreviewMap from "../PreviewMap";
-import DevApp from "../shell/DevApp";
-import { API_URL } from "../shell/devServer";
 import PhoneFrame from "./PhoneFrame";
 import SystemScreens from "./SystemScreens";
+import DevApp from "../shell/DevApp";
+import { API_URL } from "../shell/devServer";
 
 const MIN_PANEL_WINDOW_DP = 840;
 

@@ -3,10 +3,10 @@ import { useEffect, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import DevPanel from "../DevPanel";
+import services from "./services";
 import fakeLocation, { useFakeLocationStore } from "../fakes/location";
 import DevApp from "../shell/DevApp";
 import OverlayScreen from "../shell/OverlayScreen";
-import services from "./services";
 
 const PANEL_TITLE = "Dev panel";
 

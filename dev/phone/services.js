@@ -6,8 +6,8 @@ import system from "~/services/system";
 import { createWidgetService } from "~/widgets";
 
 import fakes from "../fakes";
-import { API_URL } from "../shell/devServer";
 import PhoneMap from "./PhoneMap";
+import { API_URL } from "../shell/devServer";
 
 const connectivitySources = [createConnectivity(API_URL), fakes.connectivity];
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import App from "~/app";
 
-import RewardedAdScreen from "../fakes/RewardedAdScreen";
 import NotificationBanner from "./NotificationBanner";
+import RewardedAdScreen from "../fakes/RewardedAdScreen";
 
 /** The app under the fakes' own views. `children` are further overlays. */
 export default function DevApp({ services, children }) {

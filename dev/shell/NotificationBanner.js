@@ -11,9 +11,9 @@ import Touchable from "~/components/Touchable";
 import { SECOND_MS } from "~/lib/time/durations";
 import { useTheme } from "~/theme";
 
+import { tapPush, useSentPushes } from "./pushes";
 import { useFakeConnectivityStore } from "../fakes/connectivity";
 import { useFakePushStore } from "../fakes/push";
-import { tapPush, useSentPushes } from "./pushes";
 
 const DISPLAY_DURATION_MS = 10 * SECOND_MS;
 

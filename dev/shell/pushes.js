@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 
 import { SECOND_MS } from "~/lib/time/durations";
 
-import { useFakePushStore } from "../fakes/push";
 import { fetchPushes } from "./devServer";
+import { useFakePushStore } from "../fakes/push";
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 

@@ -100,6 +100,22 @@ test("map-long-name-large-count", async ({ app }) => {
   await app.captureScreen("48,213");
 });
 
+test("map-after-outage-approximate", async ({ app }) => {
+  await app.patchApi("/proximity", (body) => ({
+    ...body,
+    closestStrike: null,
+    recentClosestStrike: null,
+  }));
+  await app.open({ "nearbolt-dev.location": { isPrecise: false } });
+  await app.captureScreen("Lightning was nearby");
+});
+
+test("storage-error", async ({ app, page }) => {
+  await page.addInitScript(() => localStorage.setItem("nearbolt.places", "{"));
+  await app.open();
+  await app.captureScreen("Couldn't open your places");
+});
+
 test("crash", async ({ app, page }) => {
   // React logs the error that this test provokes.
   await page.addInitScript(() => (console.error = () => {}));

@@ -14,6 +14,21 @@ function writeStores(statesByKey) {
   }
 }
 
+/** The browser has no system text size. This ignores `maxFontSizeMultiplier`. */
+function scaleText(scale) {
+  const texts = [...document.querySelectorAll("[dir=auto], [dir=auto] span")]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => fontFamily.includes("OpenSans"));
+
+  for (const { element, fontSize, lineHeight } of texts) {
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
+
 export default class AppPage {
   constructor(page, testInfo) {
     this.page = page;
@@ -26,7 +41,11 @@ export default class AppPage {
    * `storage` maps the name of a persisted store to fields of its state.
    */
   async open(storage = {}) {
-    const statesByKey = { ...DEFAULT_STORAGE };
+    const { hasInsets = false } = this.testInfo.project.metadata;
+    const statesByKey = {
+      ...DEFAULT_STORAGE,
+      "nearbolt-dev.frame": { hasInsets },
+    };
     for (const [key, state] of Object.entries(storage)) {
       statesByKey[key] = { ...statesByKey[key], ...state };
     }
@@ -75,6 +94,8 @@ export default class AppPage {
       .filter({ visible: true })
       .first()
       .waitFor();
+    const { textScale } = project.metadata;
+    if (textScale) await this.page.evaluate(scaleText, textScale);
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     await this.page.screenshot({ path: `${directory}/${title}.png` });
   }

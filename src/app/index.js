@@ -8,6 +8,7 @@ import { PaperProvider } from "react-native-paper";
 import queryClient from "~/network/queryClient";
 import Crash from "~/scenes/Crash";
 import Onboarding from "~/scenes/Onboarding";
+import StorageError from "~/scenes/StorageError";
 import { ServicesContext } from "~/services/ServicesContext";
 import { useSettingsStore } from "~/stores/settings";
 
@@ -17,11 +18,12 @@ import useStartUp from "./useStartUp";
 
 /** @param {{services: import("~/services/contracts").Services}} props */
 export default function App({ services }) {
-  const isReady = useStartUp(services.apiUrl);
+  const { status, readStorage, skipStorage } = useStartUp(services.apiUrl);
   const theme = useSelectedTheme();
   const isOnboarded = useSettingsStore((state) => state.onboarded);
-  if (!isReady) return null;
+  if (status === "loading") return null;
 
+  const Root = isOnboarded ? Main : Onboarding;
   // PaperProvider also provides the safe area insets.
   return (
     <ServicesContext value={services}>
@@ -30,7 +32,11 @@ export default function App({ services }) {
           <PaperProvider theme={theme}>
             <StatusBar style={theme.dark ? "light" : "dark"} />
             <ErrorBoundary FallbackComponent={Crash}>
-              {isOnboarded ? <Main /> : <Onboarding />}
+              {status === "ready" ? (
+                <Root />
+              ) : (
+                <StorageError onRetry={readStorage} onSkip={skipStorage} />
+              )}
             </ErrorBoundary>
           </PaperProvider>
         </GestureHandlerRootView>

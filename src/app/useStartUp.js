@@ -1,10 +1,10 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { OpenSans_400Regular } from "@expo-google-fonts/open-sans/400Regular";
 import { OpenSans_600SemiBold } from "@expo-google-fonts/open-sans/600SemiBold";
 import { OpenSans_700Bold } from "@expo-google-fonts/open-sans/700Bold";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { setApiUrl } from "~/network/client";
 import { hydrateStores } from "~/stores/persistedStores";
@@ -19,20 +19,27 @@ const FONT_FILES = {
 
 SplashScreen.preventAutoHideAsync();
 
-/** Returns true once fonts and stored data are loaded. It uses no network. */
+/**
+ * Loads fonts and stored data, with no network. On "storageFailed" the app must
+ * not start by itself: its first write would replace the unread places.
+ */
 export default function useStartUp(apiUrl) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [isHydrated, setIsHydrated] = useState(false);
-  const isReady = isHydrated && (areFontsLoaded || Boolean(fontError));
+  const [storageStatus, setStorageStatus] = useState("loading");
+  const status = areFontsLoaded || fontError ? storageStatus : "loading";
+
+  const readStorage = useCallback(async () => {
+    setStorageStatus((await hydrateStores()) ? "ready" : "storageFailed");
+  }, []);
 
   useEffect(() => {
     setApiUrl(apiUrl);
-    hydrateStores().then(() => setIsHydrated(true));
-  }, [apiUrl]);
+    readStorage();
+  }, [apiUrl, readStorage]);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (status !== "loading") SplashScreen.hide();
+  }, [status]);
 
-  return isReady;
+  return { status, readStorage, skipStorage: () => setStorageStatus("ready") };
 }

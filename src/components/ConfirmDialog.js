@@ -1,11 +1,14 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { t } from "~/i18n";
 
 import Button from "./Button";
 import Text from "./Text";
 import useAnnouncement from "./useAnnouncement";
+
+const MAX_HEIGHT_FRACTION = 0.85;
 
 /**
  * Confirms an irreversible action, and is open for as long as it is mounted.
@@ -23,6 +26,7 @@ export default function ConfirmDialog({
   onCancel,
   children,
 }) {
+  const { height } = useSafeAreaFrame();
   useAnnouncement(title);
   useAnnouncement(errorMessage);
 
@@ -31,7 +35,8 @@ export default function ConfirmDialog({
       <Dialog
         visible
         onDismiss={isPending ? undefined : onCancel}
-        style={styles.dialog}
+        // On iOS, a percentage would refer to the dialog's own height.
+        style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
       >
         <ScrollView
           testID="confirm-dialog"
@@ -71,7 +76,6 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "90%" },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
   actions: { gap: 4, marginTop: 8 },
 });

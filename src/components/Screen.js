@@ -1,5 +1,6 @@
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -7,6 +8,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "~/theme";
+
+import useIsKeyboardVisible from "./useIsKeyboardVisible";
 
 /**
  * A scrolling page between an optional fixed `header` and `footer`, clear of
@@ -22,6 +25,8 @@ export default function Screen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Android keeps padding of the status bar's height after the keyboard closes.
+  const isAvoidingKeyboard = useIsKeyboardVisible() || Platform.OS === "ios";
   const frameStyle = {
     paddingTop: insets.top,
     paddingBottom: isTab ? 0 : insets.bottom,
@@ -30,7 +35,11 @@ export default function Screen({
 
   return (
     <View style={[styles.fill, frameStyle]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={isAvoidingKeyboard}
+        style={styles.fill}
+      >
         {header}
         <ScrollView
           keyboardShouldPersistTaps="handled"

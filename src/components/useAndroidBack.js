@@ -16,5 +16,5 @@ export default function useAndroidBack(onBack) {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [handleBack]);
 }

@@ -44,6 +44,6 @@ it("follows a 24-hour clock", () => {
 it.each(["<b>Tom & Jo's</b>", "{{time}}", "$t(common.back)", "$& $1"])(
   "keeps the place name %s as typed",
   (name) => {
-    expect(t("map.recenter", { name })).toBe(`Center on ${name}`);
+    expect(t("common.recenter", { name })).toBe(`Center on ${name}`);
   },
 );

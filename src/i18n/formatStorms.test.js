@@ -1,15 +1,17 @@
 import { getCalendars } from "expo-localization";
 
 import { NOW_MS } from "~test/builders";
+import normalizeSpaces from "~test/normalizeSpaces";
 
 import { formatStormPeriod, formatStormSize } from "./formatStorms";
 
 function formatPeriod(start, end, { uses24hourClock, isOngoing } = {}) {
   getCalendars.mockReturnValue([{ uses24hourClock }]);
-  return formatStormPeriod(
+  const period = formatStormPeriod(
     { start: `2027-${start}:00-04:00`, end: `2027-${end}:30-04:00` },
     { nowMs: NOW_MS, isOngoing },
   );
+  return normalizeSpaces(period);
 }
 
 it.each([

@@ -10,9 +10,12 @@ export function is24HourClock() {
   return Boolean(getCalendars()[0].uses24hourClock);
 }
 
-/** "3:42 PM" or "15:42". `time` is an ISO string or Unix milliseconds. */
+/**
+ * "3:42 PM", with a no-break space, or "15:42". `time` is an ISO string or Unix
+ * milliseconds.
+ */
 export function formatClockTime(time) {
-  return format(time, is24HourClock() ? "HH:mm" : "h:mm a");
+  return format(time, is24HourClock() ? "HH:mm" : "h:mm\u00a0a");
 }
 
 /** "3:41:12 PM" or "15:41:12" */

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
+import { enableScreens } from "react-native-screens";
 
 import About from "~/scenes/About";
 import AlertCheck from "~/scenes/AlertCheck";
@@ -15,6 +16,10 @@ import Upgrade from "~/scenes/Upgrade";
 import Widgets from "~/scenes/Widgets";
 
 import TabBar from "./TabBar";
+
+// react-native-screens hides an inactive route with `display: "none"`, and iOS
+// then destroys its native views, the map and its camera included.
+enableScreens(false);
 
 const Tab = createBottomTabNavigator();
 

@@ -103,7 +103,8 @@
 
 /**
  * @typedef {object} WidgetService
- * @property {(model: object) => Promise<void>} update Redraws every widget.
+ * @property {(model: import("~/widgets/types").WidgetModel | null) => Promise<void>} update
+ *   Redraws every widget. Null clears them and their stored data.
  * @property {(handler: OpenHandler) => Unsubscribe} onOpen Reports each tap,
  *   including the tap that launched the app.
  */

@@ -22,9 +22,13 @@ export const PERSISTED_STORES = [
   useUsageStore,
 ];
 
+/** Resolves to false if the user's places or settings could not be read. */
 export async function hydrateStores() {
   await Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate()));
   applyCachedEntitlement();
+  return [usePlacesStore, useSettingsStore].every((store) =>
+    store.persist.hasHydrated(),
+  );
 }
 
 /** Returns every persisted store, and its stored copy, to its first state. */

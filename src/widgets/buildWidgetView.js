@@ -36,8 +36,12 @@ function describeStrike(model, isLive) {
 function describeStatus(status, radius, isLive) {
   if (!isLive || status.kind === "delayed") return describeState("stale");
   if (status.hasLightning) return describeState("active", { radius });
-  const time = status.sinceMs && formatClockTime(status.sinceMs);
-  return describeState(status.kind, { radius, time });
+  if (status.kind !== "quiet") return describeState(status.kind);
+  return describeState("quiet", {
+    radius,
+    start: formatClockTime(status.sinceMs),
+    end: formatClockTime(status.untilMs),
+  });
 }
 
 function formatFooter(coveredUntil) {

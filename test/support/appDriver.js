@@ -1,5 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import App from "~/app";
@@ -9,12 +15,12 @@ import GoogleMap from "~/services/map/GoogleMap";
 import { usePlacesStore } from "~/stores/places";
 import { updateSettings } from "~/stores/settings";
 
-import fakes from "../../dev/fakes";
-import { useFakeLocationStore } from "../../dev/fakes/location";
-import { useFakePushStore } from "../../dev/fakes/push";
 import { buildEntitlement } from "./builders";
 import createFakeApi from "./createFakeApi";
 import { rehydrateAllStores, resetAllStores } from "./storeRegistry";
+import fakes from "../../dev/fakes";
+import { useFakeLocationStore } from "../../dev/fakes/location";
+import { useFakePushStore } from "../../dev/fakes/push";
 
 const appStateListeners = new Set();
 AppState.addEventListener = (type, listener) => {
@@ -60,6 +66,18 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl("button", name);
 export const openTab = (name) => pressControl("tab", name);
+
+export async function dragSlider(label, value) {
+  const slider = within(
+    screen.getByRole("adjustable", { name: label }),
+  ).getByTestId("native-slider", {
+    includeHiddenElements: true,
+  });
+  fireEvent(slider, "slidingStart");
+  fireEvent(slider, "valueChange", value);
+  fireEvent(slider, "slidingComplete", value);
+  await flushUpdates();
+}
 
 /** Reports the events after which a native map draws its markers. */
 export async function reportMapsReady() {

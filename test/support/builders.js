@@ -6,6 +6,7 @@ import { MINUTE_MS } from "~/lib/time/durations";
 /** Every test starts on Friday 2 July 2027 at 3:42 PM in New York. */
 export const NOW_MS = Date.parse("2027-07-02T19:42:00Z");
 export const TAMPA = { lat: 27.95, lon: -82.46 };
+export const DENVER = { lat: 39.74, lon: -104.99 };
 
 /** Returns the ISO time `minutes` after the start of the test. */
 export function getIsoTime(minutes = 0) {

@@ -4,6 +4,7 @@ import { SECOND_MS } from "~/lib/time/durations";
 
 import {
   advanceTime,
+  dragSlider,
   flushUpdates,
   launchApp,
   openTab,
@@ -50,9 +51,8 @@ export async function typeName(name) {
   await flushUpdates();
 }
 
-export async function setRadius(radiusValue) {
-  fireEvent(screen.getByLabelText("Alert radius"), "valueChange", radiusValue);
-  await flushUpdates();
+export function setRadius(radiusValue) {
+  return dragSlider("Alert radius", radiusValue);
 }
 
 /** Types `text` into the search field and waits out the debounce. */

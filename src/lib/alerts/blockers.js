@@ -14,6 +14,7 @@ const BLOCKERS = {
   allOff: { severity: "off", fix: "enableAlerts" },
   locationUndetermined: { severity: "fault", fix: "requestLocation" },
   locationBlocked: { severity: "fault", fix: "openSettings" },
+  locationRevoked: { severity: "fault", fix: "requestLocation" },
   noPosition: { severity: "fault", fix: "openSettings" },
   notificationsUndetermined: { severity: "fault", fix: "requestNotifications" },
   notificationsBlocked: { severity: "fault", fix: "openSettings" },

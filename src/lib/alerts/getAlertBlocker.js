@@ -69,6 +69,13 @@ export function getCoverageBlocker(place, { deviceStatus }) {
   return proximity.isCovered ? null : createBlocker("uncovered");
 }
 
+/** My Location still alerts without the permission, but for an old position. */
+function getRevocationBlocker(place, { locationPermission }) {
+  const isRevoked =
+    place.kind === "myLocation" && locationPermission in LOCATION_REASONS;
+  return isRevoked ? createBlocker("locationRevoked") : null;
+}
+
 /**
  * The one rule for whether `place` alerts. Returns its first blocker, or null
  * once the server has confirmed that nothing blocks it.
@@ -83,6 +90,7 @@ export default function getAlertBlocker(place, conditions) {
     getPermissionBlocker(conditions) ??
     getRegistrationBlocker(place, conditions) ??
     getDeliveryBlocker(conditions) ??
-    getCoverageBlocker(place, conditions)
+    getCoverageBlocker(place, conditions) ??
+    getRevocationBlocker(place, conditions)
   );
 }

@@ -1,7 +1,6 @@
-import { buildStrike, NOW_MS } from "~test/builders";
-
 import buildHighlightMarker from "~/lib/markers/buildHighlightMarker";
 import buildStrikeMarkers from "~/lib/markers/buildStrikeMarkers";
+import { buildStrike, NOW_MS } from "~test/builders";
 
 it("lies under the pinned strike's own symbol", () => {
   const strike = buildStrike();

@@ -1,6 +1,5 @@
-import { buildPlace } from "~test/builders";
-
 import buildPlaceMarkers from "~/lib/markers/buildPlaceMarkers";
+import { buildPlace } from "~test/builders";
 
 it("draws My Location as the user dot", () => {
   const places = [buildPlace({ kind: "myLocation" })];

@@ -1,10 +1,9 @@
-import { buildStrike, NOW_MS, TAMPA } from "~test/builders";
-
 import getDistanceKm from "~/lib/geo/getDistanceKm";
 import buildStrikeMarkers from "~/lib/markers/buildStrikeMarkers";
 import getRegionAround from "~/lib/viewport/getRegionAround";
 import getSpanKm from "~/lib/viewport/getSpanKm";
 import getViewportBbox from "~/lib/viewport/getViewportBbox";
+import { buildStrike, NOW_MS, TAMPA } from "~test/builders";
 
 const PHONE = { width: 390, height: 760 };
 const TABLET = { width: 1024, height: 1366 };

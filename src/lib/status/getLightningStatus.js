@@ -36,7 +36,8 @@ function getInactiveStatus(proximity, dataStatus) {
   const untilMs = Date.parse(feed.coveredUntil);
   const sinceMs = Math.max(
     Date.parse(feed.coveredSince),
-    Date.parse(lastStrikeAt ?? trendBuckets[0].start),
+    Date.parse(trendBuckets[0].start),
+    lastStrikeAt ? Date.parse(lastStrikeAt) : 0,
   );
   // A feed that resumed seconds ago has not covered a period worth naming.
   return untilMs - sinceMs < MINUTE_MS

@@ -1,11 +1,10 @@
-import { buildStrike, NOW_MS } from "~test/builders";
-
 import SYMBOLS from "~/assets/symbols";
 import ANNOTATION_SHAPES from "~/lib/symbols/annotationShapes";
 import getCountSymbol from "~/lib/symbols/getCountSymbol";
 import getStrikeSymbol from "~/lib/symbols/getStrikeSymbol";
 import STRIKE_SHAPES from "~/lib/symbols/strikeShapes";
 import { AGE_COLORS, EDGE_COLOR, OUTLINE_COLOR } from "~/theme/strikeColors";
+import { buildStrike, NOW_MS } from "~test/builders";
 
 describe("getStrikeSymbol", () => {
   it.each([

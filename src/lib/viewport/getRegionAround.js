@@ -1,5 +1,5 @@
-import wrapLongitude from "~/lib/geo/wrapLongitude";
 import { KM_PER_DEGREE } from "~/lib/geo/earth";
+import wrapLongitude from "~/lib/geo/wrapLongitude";
 
 /**
  * Returns the square of side `spanKm` centred on `point`.

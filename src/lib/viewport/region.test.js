@@ -1,10 +1,9 @@
-import { TAMPA } from "~test/builders";
-
 import getBboxRegion from "~/lib/viewport/getBboxRegion";
 import getRegionAround from "~/lib/viewport/getRegionAround";
 import getSpanKm from "~/lib/viewport/getSpanKm";
 import getViewportBbox from "~/lib/viewport/getViewportBbox";
 import WORLD_REGION from "~/lib/viewport/worldRegion";
+import { TAMPA } from "~test/builders";
 
 const closeToBbox = (bbox) => bbox.map((deg) => expect.closeTo(deg, 2));
 

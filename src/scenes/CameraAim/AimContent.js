@@ -1,15 +1,18 @@
 import { useEffect } from "react";
 
 import Caption from "~/components/Caption";
+import OutdatedLocationBanner from "~/containers/OutdatedLocationBanner";
 import { t } from "~/i18n";
+import {
+  formatRoundedDistance,
+  formatSpriteRange,
+} from "~/i18n/formatMeasurements";
 import { formatCurrent, formatDistance } from "~/i18n/formatNumbers";
 import getAimTarget from "~/lib/aim/getAimTarget";
 import { SPRITE_ALTITUDE_KM } from "~/lib/sprites/constants";
 import { useServices } from "~/services/ServicesContext";
 
-import { formatRoundedDistance, formatSpriteRange } from "./formatMeasurements";
 import LiveGuidance from "./LiveGuidance";
-import OutdatedLocationBanner from "./OutdatedLocationBanner";
 
 export default function AimContent({ myLocation, strike }) {
   const { system } = useServices();

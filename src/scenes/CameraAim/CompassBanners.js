@@ -1,8 +1,7 @@
 import Banner from "~/components/Banner";
+import useDebouncedValue from "~/hooks/useDebouncedValue";
 import { t } from "~/i18n";
 import { SECOND_MS } from "~/lib/time/durations";
-
-import useDebouncedValue from "./useDebouncedValue";
 
 // A compass that is starting briefly reports low accuracy and no true north.
 const DEBOUNCE_MS = SECOND_MS;

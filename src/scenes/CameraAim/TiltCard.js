@@ -1,8 +1,8 @@
 import Figure from "~/components/Figure";
 import Text from "~/components/Text";
 import { t } from "~/i18n";
+import { formatAngle } from "~/i18n/formatMeasurements";
 
-import { formatAngle } from "./formatMeasurements";
 import MeasurementCard from "./MeasurementCard";
 import TiltDiagram from "./TiltDiagram";
 

@@ -4,9 +4,8 @@ import Caption from "~/components/Caption";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { t } from "~/i18n";
+import { formatAngle } from "~/i18n/formatMeasurements";
 import { formatBearing } from "~/i18n/formatNumbers";
-
-import { formatAngle } from "./formatMeasurements";
 
 const ICONS = {
   left: "rotate-left",

@@ -5,6 +5,7 @@ import { ThemeProvider } from "react-native-paper";
 
 import BackHeader from "~/components/BackHeader";
 import Screen from "~/components/Screen";
+import LocationPrompt from "~/containers/LocationPrompt";
 import { t } from "~/i18n";
 import { usePlacesStore } from "~/stores/places";
 import { updateSettings, useSettingsStore } from "~/stores/settings";
@@ -13,7 +14,6 @@ import { NIGHT_THEME, useTheme } from "~/theme";
 
 import AimContent from "./AimContent";
 import LightningBanner from "./LightningBanner";
-import LocationPrompt from "./LocationPrompt";
 import NightModeSwitch from "./NightModeSwitch";
 
 export default function CameraAim({ navigation, route }) {

@@ -12,7 +12,7 @@ export default function NoPlace() {
   );
   const { requestLocation } = usePermissionRequests();
   const openNewPlace = useAddPlace();
-  const textKey = isLocating ? "map.card.locating" : "history.noPlace";
+  const textKey = isLocating ? "common.locating" : "history.noPlace";
 
   return (
     <>
@@ -26,14 +26,14 @@ export default function NoPlace() {
       {!isLocating && (
         <Button
           icon="crosshairs-gps"
-          label={t("map.card.useLocation")}
+          label={t("common.useLocation")}
           onPress={requestLocation}
         />
       )}
       <Button
         mode="tonal"
         icon="plus"
-        label={t("map.card.addPlace")}
+        label={t("common.addPlace")}
         onPress={() => openNewPlace()}
       />
     </>

@@ -2,11 +2,11 @@ import Banner from "~/components/Banner";
 import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
 import Screen from "~/components/Screen";
+import OutdatedLocationBanner from "~/containers/OutdatedLocationBanner";
 import { t } from "~/i18n";
 import { formatPastTime } from "~/i18n/formatTimes";
 
 import HistorySkeleton from "./HistorySkeleton";
-import OutdatedLocationNotice from "./OutdatedLocationNotice";
 import PullToRefresh from "./PullToRefresh";
 import Report from "./Report";
 import useHistoryReport from "./useHistoryReport";
@@ -23,7 +23,7 @@ export default function PlaceHistory({ place, header, placePicker }) {
       refreshControl={<PullToRefresh onRefresh={refreshReport} />}
     >
       {placePicker}
-      {place.kind === "myLocation" && <OutdatedLocationNotice nowMs={nowMs} />}
+      {place.kind === "myLocation" && <OutdatedLocationBanner />}
       {!report && !hasFailed && <HistorySkeleton />}
       {!report && hasFailed && (
         <Card>

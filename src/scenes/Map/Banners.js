@@ -1,5 +1,4 @@
 import Banner from "~/components/Banner";
-import usePermissionRequests from "~/hooks/usePermissionRequests";
 import useProximity from "~/hooks/useProximity";
 import { t } from "~/i18n";
 import { formatPastTime } from "~/i18n/formatTimes";
@@ -7,10 +6,10 @@ import { HOUR_MS, MINUTE_MS } from "~/lib/time/durations";
 import containsPoint from "~/lib/viewport/containsPoint";
 import { getServerNowMs, useClockStore } from "~/stores/clock";
 import { useDataSourcesStore } from "~/stores/dataSources";
-import { usePhoneStore } from "~/stores/phone";
 import { restartAllPollers } from "~/stores/polling";
-import { useSettingsStore } from "~/stores/settings";
 import { useStrikesStore } from "~/stores/strikes";
+
+import usePermissionBanner from "./usePermissionBanner";
 
 const MAX_BANNER_COUNT = 2;
 const MAX_CLOCK_ERROR_MS = 2 * MINUTE_MS;
@@ -54,36 +53,6 @@ function useClockBanner() {
   };
 }
 
-function usePermissionBanners(place) {
-  const { locationPermission, notificationPermission } = usePhoneStore();
-  const alertsOn = useSettingsStore((state) => state.alertsOn);
-  const { requestLocation, requestNotifications } = usePermissionRequests();
-
-  function buildBanner(permission, { onPress, ...banner }) {
-    if (permission === null || permission === "granted") return null;
-    return {
-      ...banner,
-      action: { label: t(`map.banners.${permission}`), onPress },
-    };
-  }
-
-  return [
-    alertsOn &&
-      buildBanner(notificationPermission, {
-        icon: "bell-off-outline",
-        message: t("map.banners.notifications"),
-        onPress: requestNotifications,
-      }),
-    // Without a reference point, the card itself asks for location.
-    (place || locationPermission === "blocked") &&
-      buildBanner(locationPermission, {
-        icon: "crosshairs-off",
-        message: t("map.banners.location"),
-        onPress: requestLocation,
-      }),
-  ];
-}
-
 function useViewportBanner(region, isSnapshot) {
   const coverageBbox = useDataSourcesStore((state) => state.feed?.coverageBbox);
   if (isSnapshot) {
@@ -103,7 +72,7 @@ export default function Banners({ place, region, isSnapshot }) {
   const banners = [
     useStaleDataBanner(place),
     useClockBanner(),
-    ...usePermissionBanners(place),
+    usePermissionBanner(place),
     useViewportBanner(region, isSnapshot),
   ];
 

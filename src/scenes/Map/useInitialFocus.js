@@ -30,7 +30,7 @@ export default function useInitialFocus(showPlace) {
     if (!linkedPlaceId) return;
     focusPlace(linkedPlaceId);
     navigation.setParams({ placeId: undefined });
-  }, [linkedPlaceId, navigation]);
+  }, [linkedPlaceId, navigation, focusPlace]);
 
   // Offline, the map stays on the last region, where the cached strikes are.
   const [hasLastRegion] = useState(useMapStore.getState().lastRegion !== null);
@@ -44,7 +44,7 @@ export default function useInitialFocus(showPlace) {
     if (canFocusMyLocation && isPendingRef.current) {
       focusPlace(usePlacesStore.getState().myLocation.id);
     }
-  }, [canFocusMyLocation]);
+  }, [canFocusMyLocation, focusPlace]);
 
   return function cancelInitialFocus() {
     isPendingRef.current = false;

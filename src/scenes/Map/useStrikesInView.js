@@ -12,9 +12,9 @@ import useStrikesTimeMs from "./useStrikesTimeMs";
 
 function getViewStatus({ bbox, dataStatus, query, coverageBbox }) {
   if (dataStatus !== "live") return dataStatus;
-  if (!containsBbox(query.bbox, bbox)) return "loading";
-  if (coverageBbox && !intersectsBbox(coverageBbox, bbox)) return "uncovered";
-  return "live";
+  if (!coverageBbox || !containsBbox(query.bbox, bbox)) return "loading";
+  if (containsBbox(coverageBbox, bbox)) return "live";
+  return intersectsBbox(coverageBbox, bbox) ? "partlyCovered" : "uncovered";
 }
 
 /**

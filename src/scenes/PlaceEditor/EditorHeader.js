@@ -15,7 +15,7 @@ function getTitle(place) {
 }
 
 /** The title, with the close and delete actions and their confirmations. */
-export default function EditorHeader({ place, isDirty, search }) {
+export default function EditorHeader({ place, isDirty, search, onDiscard }) {
   const navigation = useNavigation();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
@@ -23,6 +23,11 @@ export default function EditorHeader({ place, isDirty, search }) {
   function openDialog(name) {
     Keyboard.dismiss();
     setDialogName(name);
+  }
+
+  function handleDiscard() {
+    onDiscard();
+    navigation.goBack();
   }
 
   function handleClose() {
@@ -56,7 +61,7 @@ export default function EditorHeader({ place, isDirty, search }) {
           body={t("placeEditor.discard.body")}
           confirmLabel={t("placeEditor.discard.confirm")}
           cancelLabel={t("placeEditor.discard.cancel")}
-          onConfirm={navigation.goBack}
+          onConfirm={handleDiscard}
           onCancel={closeDialog}
         />
       )}

@@ -9,6 +9,7 @@ import RadiusPreview from "./RadiusPreview";
 import SaveFooter from "./SaveFooter";
 import SearchField from "./SearchField";
 import SearchResults from "./SearchResults";
+import useDraft from "./useDraft";
 import useNameSuggestion from "./useNameSuggestion";
 import usePlaceForm from "./usePlaceForm";
 import useSavePlace from "./useSavePlace";
@@ -20,7 +21,8 @@ export default function PlaceForm({ place, initialPosition }) {
   const { form, position, name, radius } = usePlaceForm(place, initialPosition);
   const { errors, isDirty } = form.formState;
   const search = useSearchState();
-  const savePlace = useSavePlace(place);
+  const discardDraft = useDraft(form, place?.id, initialPosition);
+  const savePlace = useSavePlace(place, discardDraft);
   const { scrollViewProps, fieldProps } = useScrollToField();
   const kind = place?.kind ?? "saved";
   const isSavedKind = kind === "saved";
@@ -44,7 +46,12 @@ export default function PlaceForm({ place, initialPosition }) {
   }
 
   const header = (
-    <EditorHeader place={place} isDirty={isDirty} search={search} />
+    <EditorHeader
+      place={place}
+      isDirty={isDirty}
+      search={search}
+      onDiscard={discardDraft}
+    />
   );
   const footer = !search.isActive && (
     <SaveFooter

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
 
+import useDebouncedValue from "~/hooks/useDebouncedValue";
 import useLocatedPlaces from "~/hooks/useLocatedPlaces";
 import { searchAddress } from "~/network/gazetteer";
 
@@ -9,12 +9,7 @@ const DEBOUNCE_MS = 250;
 /** Queries the gazetteer once typing pauses, ranking results near the user first. */
 export default function useAddressSearch(text) {
   const [origin = null] = useLocatedPlaces();
-  const [query, setQuery] = useState("");
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const query = useDebouncedValue(text.trim(), DEBOUNCE_MS, "");
 
   return useQuery({
     queryKey: ["addressSearch", query, origin?.lat, origin?.lon],

@@ -7,7 +7,7 @@ import { addPlace, updatePlace, usePlacesStore } from "~/stores/places";
 import trackEvent from "~/stores/trackEvent";
 
 /** Returns a function that stores the form's values once and closes the editor. */
-export default function useSavePlace(place) {
+export default function useSavePlace(place, onSaved) {
   const navigation = useNavigation();
   const { maxSavedPlaces } = useTierLimits();
   const isSubmittedRef = useRef(false);
@@ -22,11 +22,13 @@ export default function useSavePlace(place) {
 
     if (place) {
       updatePlace(place.id, place.kind === "myLocation" ? radius : fields);
+      onSaved();
     } else if (usePlacesStore.getState().savedPlaces.length < maxSavedPlaces) {
       addPlace(fields);
+      onSaved();
       trackEvent("placeAdded");
     } else {
-      // Pro ended while the editor was open.
+      // Pro ended while the editor was open. The draft keeps the values.
       navigation.navigate("Upgrade", { reason: "places" });
     }
   };

@@ -5,6 +5,7 @@ import Caption from "~/components/Caption";
 import PlaceIcon from "~/components/PlaceIcon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import useIsLocationApproximate from "~/hooks/useIsLocationApproximate";
 import useOutdatedLocationTime from "~/hooks/useOutdatedLocationTime";
 import { t } from "~/i18n";
 import { formatRadius } from "~/i18n/formatNumbers";
@@ -44,10 +45,14 @@ export default function PlaceSummary({ place, nowMs }) {
   const isOutdated = place.kind === "myLocation" && outdatedTimeMs !== null;
   const time = formatPastTime(outdatedTimeMs ?? nowMs, nowMs);
   const details = describePlace(place, locality, time);
+  const caveat = useIsLocationApproximate(place)
+    ? t("places.row.approximate")
+    : undefined;
 
   return (
     <Touchable
       aria-label={t("places.row.editLabel", { name: place.name, details })}
+      accessibilityHint={caveat}
       onPress={() => navigation.navigate("PlaceEditor", { placeId: place.id })}
       style={styles.summary}
     >
@@ -57,6 +62,7 @@ export default function PlaceSummary({ place, nowMs }) {
         <Caption color={isOutdated ? "error" : "onSurfaceVariant"}>
           {details}
         </Caption>
+        {caveat && <Caption color="error">{caveat}</Caption>}
       </View>
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import RecenterButton from "~/components/RecenterButton";
 import getTimeline from "~/lib/replay/getTimeline";
 
 import Controls from "./Controls";
@@ -10,7 +11,6 @@ import ControlsSkeleton from "./ControlsSkeleton";
 import Header from "./Header";
 import LoadError from "./LoadError";
 import Panel from "./Panel";
-import RecenterButton from "./RecenterButton";
 import ReplayMap from "./ReplayMap";
 import useFrameTime from "./useFrameTime";
 import usePlayback from "./usePlayback";
@@ -51,7 +51,11 @@ export default function Replay() {
           onOpenKey={() => playback.dispatch({ type: "pause" })}
         />
       </View>
-      <RecenterButton place={place} onPress={viewport.resetCamera} />
+      <RecenterButton
+        style={styles.recenterButton}
+        place={place}
+        onPress={viewport.resetCamera}
+      />
       <Panel onLayout={viewport.handleBottomLayout}>
         {loadStatus === "loading" && <ControlsSkeleton />}
         {["failed", "expired"].includes(loadStatus) && (
@@ -76,5 +80,11 @@ export default function Replay() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  recenterButton: {
+    alignSelf: "flex-end",
+    marginTop: "auto",
+    marginRight: 12,
+    marginBottom: 8,
+  },
   header: { paddingHorizontal: 12 },
 });

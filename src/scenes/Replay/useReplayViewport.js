@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { getRadiusKm } from "~/lib/units/radius";
 import getRegionAround from "~/lib/viewport/getRegionAround";
@@ -11,7 +11,7 @@ const ESTIMATED_PADDING = { top: 72, bottom: 212 };
 
 /** Holds a camera that frames the circle of `place` between the two overlays. */
 export default function useReplayViewport(place) {
-  const size = useWindowDimensions();
+  const size = useSafeAreaFrame();
   const [top, setTop] = useState(ESTIMATED_PADDING.top);
   const [bottom, setBottom] = useState(ESTIMATED_PADDING.bottom);
   const [initialRegion] = useState(() =>

@@ -1,6 +1,8 @@
 import { eraseDevice } from "~/network/deviceSync";
 import queryClient from "~/network/queryClient";
+import { deleteNotificationTaps } from "~/services/notificationTaps";
 import { resetStores } from "~/stores/persistedStores";
+import { setPlaceDraft } from "~/stores/placeDraft";
 import {
   clearRegistration,
   setRegistrationSuspended,
@@ -21,8 +23,9 @@ export default async function deleteUserData({ secrets, widgets }) {
     // These run in one tick, so no poll can store data between them.
     resetStores();
     clearRegistration();
+    setPlaceDraft(null);
     queryClient.clear();
-    await widgets.update(null);
+    await Promise.all([widgets.update(null), deleteNotificationTaps()]);
   } finally {
     // After a deletion this resumes nothing: Onboarding runs no sync.
     setRegistrationSuspended(false);

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import BackHeader from "~/components/BackHeader";
 import Screen from "~/components/Screen";
@@ -22,7 +23,8 @@ const MIN_HEIGHT_FOR_FOOTER_DP = 540;
  */
 export default function Upgrade({ navigation, route }) {
   const isPro = useEntitlementStore((state) => state.tier === "pro");
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER_DP;
   const handleClose = () => navigation.goBack();
   useEffect(() => trackEvent("upgradeOpened"), []);

@@ -2,12 +2,12 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { PixelRatio, Platform } from "react-native";
 import MapView, { Circle, Marker, Polyline, UrlTile } from "react-native-maps";
 import { ThemeProvider } from "react-native-paper";
-import { buildStrike, NOW_MS, TAMPA } from "~test/builders";
 
 import SYMBOLS from "~/assets/symbols";
 import buildStrikeMarkers from "~/lib/markers/buildStrikeMarkers";
 import GoogleMap from "~/services/map/GoogleMap";
 import { DARK_THEME } from "~/theme";
+import { buildStrike, NOW_MS, TAMPA } from "~test/builders";
 
 const REGION = { ...TAMPA, latDelta: 1, lonDelta: 1 };
 const COORDINATE = { latitude: TAMPA.lat, longitude: TAMPA.lon };

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
-import { useFakeSystemStore } from "../../../dev/fakes/system";
 import { buildSpriteStrike, launchCameraAim, setPose } from "./aimDriver";
+import { useFakeSystemStore } from "../../../dev/fakes/system";
 
 const ON_TARGET = { headingDeg: 291, elevationDeg: 18 };
 

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { pressButton, setAppState } from "~test/appDriver";
 
-import { useFakeSystemStore } from "../../../dev/fakes/system";
 import { launchCameraAim, setPose } from "./aimDriver";
+import { useFakeSystemStore } from "../../../dev/fakes/system";
 
 const isScreenKeptAwake = () => useFakeSystemStore.getState().isScreenKeptAwake;
 

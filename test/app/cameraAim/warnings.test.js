@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { advanceTime, applyChange, pressButton } from "~test/appDriver";
 import { buildPlace, buildStrike } from "~test/builders";
 
+import { launchCameraAim } from "./aimDriver";
 import { useFakeLocationStore } from "../../../dev/fakes/location";
 import { useFakeSystemStore } from "../../../dev/fakes/system";
-import { launchCameraAim } from "./aimDriver";
 
 const NEARBY_STRIKE = buildStrike({ distanceKm: 8 });
 

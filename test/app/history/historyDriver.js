@@ -1,7 +1,7 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import {
-  flushUpdates,
+  dragSlider,
   openTab,
   pressButton,
   reportMapsReady,
@@ -109,12 +109,8 @@ export async function launchReplay(options) {
   return api;
 }
 
-export async function scrubTo(progress) {
-  const scrubber = screen.getByLabelText("Replay time");
-  fireEvent(scrubber, "slidingStart");
-  fireEvent(scrubber, "valueChange", progress);
-  fireEvent(scrubber, "slidingComplete", progress);
-  await flushUpdates();
+export function scrubTo(progress) {
+  return dragSlider("Replay time", progress);
 }
 
 export const getReplayClock = () => screen.getByTestId("replay-clock");

@@ -13,7 +13,6 @@ import {
 import { TAMPA } from "~test/builders";
 import { expectCameraAt, getCameraRegion } from "~test/mapDriver";
 
-import { useFakeSystemStore } from "../../../dev/fakes/system";
 import {
   buildHistory,
   buildStorm,
@@ -23,6 +22,7 @@ import {
   queryReplayMarkers,
   scrubTo,
 } from "./historyDriver";
+import { useFakeSystemStore } from "../../../dev/fakes/system";
 
 it("frames the place's radius", async () => {
   await launchReplay();

@@ -6,7 +6,7 @@ import {
   relaunchApp,
   setAppState,
 } from "~test/appDriver";
-import { buildStrike, getIsoTime } from "~test/builders";
+import { buildStrike, DENVER, getIsoTime } from "~test/builders";
 import {
   expectCameraAt,
   getCard,
@@ -15,14 +15,15 @@ import {
   panMap,
   settleViewport,
 } from "~test/mapDriver";
+import normalizeSpaces from "~test/normalizeSpaces";
 
 import { useFakeLocationStore } from "../../../dev/fakes/location";
 import { useFakeSystemStore } from "../../../dev/fakes/system";
 
-const DENVER = { lat: 39.74, lon: -104.99 };
-
 function getBannerTexts() {
-  return screen.queryAllByRole("alert").map((banner) => banner.props.children);
+  return screen
+    .queryAllByRole("alert")
+    .map((banner) => normalizeSpaces(banner.props.children));
 }
 
 describe("stale data", () => {
@@ -130,6 +131,26 @@ it("shows only the two most important banners", async () => {
     expect.stringContaining("delayed"),
     expect.stringContaining("clock"),
   ]);
+});
+
+it("keeps the Zoom in notice when both permissions are blocked", async () => {
+  await launchMap({
+    location: { permission: "blocked" },
+    push: { permission: "blocked" },
+  });
+
+  expect(getBannerTexts()).toEqual([
+    "Location and notifications are off.",
+    expect.stringContaining("Zoom in"),
+  ]);
+});
+
+it("marks the count of a view that crosses the edge of coverage", async () => {
+  const feed = { attribution: null, coverageBbox: [-90, 20, -82.3, 35] };
+
+  await launchMap({ api: { dataSources: { feed } } });
+
+  expect(screen.getByText("Partial coverage · 0")).toBeOnTheScreen();
 });
 
 it("shows no live count over an area outside coverage", async () => {

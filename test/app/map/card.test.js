@@ -12,13 +12,13 @@ import {
   buildPlace,
   buildStrike,
   buildTrendBuckets,
+  DENVER,
   getIsoTime,
 } from "~test/builders";
 import { expectCameraAt, getCard, launchMap, panMap } from "~test/mapDriver";
 
 import { useFakeLocationStore } from "../../../dev/fakes/location";
 
-const DENVER = { lat: 39.74, lon: -104.99 };
 const stallRequest = () => new Promise(() => {});
 
 describe("with a strike", () => {
@@ -151,6 +151,18 @@ describe("without a strike", () => {
     },
   );
 
+  it("keeps counting down after an outage that outlasted the last strike", async () => {
+    const proximity = {
+      lastStrikeAt: getIsoTime(-70),
+      quietAt: getIsoTime(25),
+    };
+
+    await launchMap({ api: { proximity } });
+
+    expect(getCard().getByText("Lightning was nearby")).toBeOnTheScreen();
+    expect(getCard().getByText("25:00 to clear")).toBeOnTheScreen();
+  });
+
   it("does not repeat an old answer after the background", async () => {
     const api = await launchMap();
     await setAppState("background");
@@ -193,6 +205,12 @@ describe("reference point", () => {
 
     expect(getCard().getByText("Around Marina")).toBeOnTheScreen();
     expectCameraAt(place);
+  });
+
+  it("says when My Location is approximate", async () => {
+    await launchMap({ location: { isPrecise: false } });
+
+    expect(getCard().getByText(/Approximate location/)).toBeOnTheScreen();
   });
 
   it("says when My Location is an old position", async () => {

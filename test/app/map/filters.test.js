@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import STRIKE_SHAPES from "~/lib/symbols/strikeShapes";
 import { EDGE_COLOR } from "~/theme/strikeColors";
 import {
+  dragSlider,
   flushUpdates,
   pressButton,
   pressControl,
@@ -63,10 +64,20 @@ it("acceptance check 8: gives 160 and 210 kA a white edge, and 210 kA a larger s
 it("hides strikes below the minimum strength", async () => {
   await openFilters();
 
-  fireEvent(screen.getByLabelText("Minimum strength"), "slidingComplete", 90);
-  await flushUpdates();
+  await dragSlider("Minimum strength", 90);
 
   expect(getStrikeSymbols()).toEqual(["dot-plus-age0"]);
+});
+
+it("applies a screen reader's change of the minimum strength", async () => {
+  await openFilters([buildStrike({ peakCurrentKA: 4 })]);
+
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+    nativeEvent: { actionName: "increment" },
+  });
+  await flushUpdates();
+
+  expect(getStrikeSymbols()).toEqual([]);
 });
 
 it("requests only the chosen time window", async () => {

@@ -6,7 +6,7 @@ import {
   pressButton,
   setAppState,
 } from "~test/appDriver";
-import { buildStrike, NOW_MS, TAMPA } from "~test/builders";
+import { buildStrike, DENVER, NOW_MS, TAMPA } from "~test/builders";
 import {
   getStrikeSymbols,
   launchMap,
@@ -17,7 +17,6 @@ import {
 import { useFakeConnectivityStore } from "../../../dev/fakes/connectivity";
 import { useFakePushStore } from "../../../dev/fakes/push";
 
-const DENVER = { lat: 39.74, lon: -104.99 };
 const CHICAGO = { lat: 41.88, lon: -87.63 };
 
 async function launchAndClearRequests() {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { applyChange, pressButton, setAppState } from "~test/appDriver";
 import { getIsoTime } from "~test/builders";
+import normalizeSpaces from "~test/normalizeSpaces";
 import { launchSettings } from "~test/placesDriver";
 
 import { useFakePushStore } from "../../../dev/fakes/push";
@@ -61,7 +62,7 @@ it("shares a chronological record with its time zone", async () => {
 
   await pressButton("Share log");
 
-  expect(useFakeSystemStore.getState().sharedText).toContain(
+  expect(normalizeSpaces(useFakeSystemStore.getState().sharedText)).toContain(
     [
       "Time zone: America/New_York",
       "",

@@ -4,13 +4,13 @@ import { advanceTime, applyChange, pressButton } from "~test/appDriver";
 import { buildStrike } from "~test/builders";
 import { getStrikeSymbols, launchMap } from "~test/mapDriver";
 
-import { useFakeAdsStore, useRewardedAdStore } from "../../../dev/fakes/ads";
 import {
   exhaustRefreshes,
   getRefreshesLeft,
   POLL_INTERVAL,
   setRefreshesLeft,
 } from "./tierDriver";
+import { useFakeAdsStore, useRewardedAdStore } from "../../../dev/fakes/ads";
 
 const WATCH_AD = "Watch ad to continue live updates";
 const getAd = () => useRewardedAdStore.getState().ad;

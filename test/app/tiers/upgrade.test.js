@@ -6,8 +6,8 @@ import { applyChange, pressButton, pressControl } from "~test/appDriver";
 import { buildEntitlement, buildPlace } from "~test/builders";
 import { launchMap, touchMap } from "~test/mapDriver";
 
-import fakeBilling, { useFakeBillingStore } from "../../../dev/fakes/billing";
 import { setBilling } from "./tierDriver";
+import fakeBilling, { useFakeBillingStore } from "../../../dev/fakes/billing";
 
 const requestNewPlace = () => touchMap("longPress", { lat: 28.1, lon: -82.3 });
 const queryTitle = () =>

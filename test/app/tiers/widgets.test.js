@@ -13,8 +13,8 @@ import {
 import { buildPlace, buildStrike } from "~test/builders";
 import { expectCameraAt, launchMap } from "~test/mapDriver";
 
-import { useFakeWidgetsStore } from "../../../dev/fakes/widgets";
 import { POLL_INTERVAL, setBilling, stayInBackground } from "./tierDriver";
+import { useFakeWidgetsStore } from "../../../dev/fakes/widgets";
 
 const MARINA = buildPlace();
 const getModel = () => useFakeWidgetsStore.getState().model;

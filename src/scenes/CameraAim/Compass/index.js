@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import Caption from "~/components/Caption";
 import Icon from "~/components/Icon";
@@ -21,7 +22,8 @@ const MAX_HUB_FONT_SCALE = 1.15;
 
 /** The live compass. Without a `pose` it is dimmed, with north at the top. */
 export default function Compass({ bearingDeg, pose, isOnTarget }) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const sizeDp = Math.min(width * WIDTH_FRACTION, height * HEIGHT_FRACTION);
   const isLarge = sizeDp >= MIN_LARGE_FIGURE_DIAL_DP;
 

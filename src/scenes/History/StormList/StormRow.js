@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import Button from "~/components/Button";
 import Caption from "~/components/Caption";
@@ -24,7 +25,8 @@ export default function StormRow({
   onReplay,
 }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const hasButtonLabel = !isMinor && width / fontScale >= MIN_LABELED_WIDTH_DP;
   const buttonProps = {
     icon: accessKind === "spent" ? "lock-outline" : "play",

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import useIsLocationApproximate from "~/hooks/useIsLocationApproximate";
 import useOutdatedLocationTime from "~/hooks/useOutdatedLocationTime";
 import { t } from "~/i18n";
 import { formatDirection, formatDistance } from "~/i18n/formatNumbers";
@@ -27,6 +28,7 @@ function Note({ icon, color = "onSurfaceVariant", children }) {
 export default function CardNotes({ place, proximity, nowMs }) {
   const filters = useFiltersStore();
   const locationTimeMs = useOutdatedLocationTime(nowMs);
+  const isApproximate = useIsLocationApproximate(place);
   const { closestStrike, recentClosestStrike } = proximity ?? {};
 
   const hasNewerStrike =
@@ -54,9 +56,14 @@ export default function CardNotes({ place, proximity, nowMs }) {
       )}
       {place.kind === "myLocation" && locationTimeMs !== null && (
         <Note icon="crosshairs-question" color="error">
-          {t("map.card.outdatedLocation", {
+          {t("common.outdatedLocation", {
             time: formatPastTime(locationTimeMs, nowMs),
           })}
+        </Note>
+      )}
+      {isApproximate && (
+        <Note icon="map-marker-radius-outline" color="error">
+          {t("map.card.approximateLocation")}
         </Note>
       )}
     </>

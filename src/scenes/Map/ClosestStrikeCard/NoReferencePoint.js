@@ -14,7 +14,7 @@ export default function NoReferencePoint() {
   );
   const { requestLocation } = usePermissionRequests();
   const openNewPlace = useAddPlace();
-  const textKey = isLocating ? "map.card.locating" : "map.card.noReference";
+  const textKey = isLocating ? "common.locating" : "map.card.noReference";
 
   return (
     <>
@@ -23,14 +23,14 @@ export default function NoReferencePoint() {
       <View style={styles.actions}>
         {!isLocating && (
           <Button
-            label={t("map.card.useLocation")}
+            label={t("common.useLocation")}
             onPress={requestLocation}
             style={styles.button}
           />
         )}
         <Button
           mode="tonal"
-          label={t("map.card.addPlace")}
+          label={t("common.addPlace")}
           onPress={() => openNewPlace()}
           style={styles.button}
         />

@@ -69,7 +69,7 @@ export default function PlaceReport({ place, onOpenSheet }) {
         proximity={isLive ? proximity : null}
         nowMs={nowMs}
       />
-      {strike && (
+      {(strike || status.hasLightning) && (
         <Touchable
           aria-label={spokenText}
           accessibilityHint={t("map.card.trendHint")}

@@ -15,14 +15,16 @@ function describePeriod({ sinceMs, untilMs }) {
 
 /** What the card says when it knows of no strike within 100 km. */
 export default function StatusSummary({ status, place }) {
-  const body = t(`map.card.${status.kind}.body`, {
+  // An outage keeps a place active after its strikes have left the last hour.
+  const textKey = `map.card.${status.hasLightning ? "afterOutage" : status.kind}`;
+  const body = t(`${textKey}.body`, {
     radius: formatRadius(place),
     period: status.kind === "quiet" && describePeriod(status),
   });
 
   return (
     <View accessible style={styles.summary}>
-      <Text variant="headlineSmall">{t(`map.card.${status.kind}.title`)}</Text>
+      <Text variant="headlineSmall">{t(`${textKey}.title`)}</Text>
       <Caption>{body}</Caption>
     </View>
   );

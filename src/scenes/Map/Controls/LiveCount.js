@@ -12,6 +12,7 @@ const STATUS_ICONS = {
   paused: "pause-circle-outline",
   offline: "cloud-off-outline",
   delayed: "clock-alert-outline",
+  partlyCovered: "map-marker-question-outline",
   uncovered: "map-marker-question-outline",
 };
 

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import IconButton from "~/components/IconButton";
-import { t } from "~/i18n";
+import RecenterButton from "~/components/RecenterButton";
 
 import AdPrompt from "./AdPrompt";
 import AgeLegend from "./AgeLegend";
 import LiveCount from "./LiveCount";
-import Pill from "./Pill";
 import Toolbar from "./Toolbar";
 
 export default function Controls({
@@ -27,14 +25,10 @@ export default function Controls({
           <AgeLegend />
         </View>
         {place && (
-          <Pill>
-            <IconButton
-              icon="crosshairs-gps"
-              color="primary"
-              label={t("map.recenter", { name: place.name })}
-              onPress={() => viewport.framePlace(place)}
-            />
-          </Pill>
+          <RecenterButton
+            place={place}
+            onPress={() => viewport.framePlace(place)}
+          />
         )}
       </View>
       <Toolbar onOpenSheet={onOpenSheet} />

@@ -46,7 +46,7 @@ export default function ReferencePointSheet({
       <Button
         mode="tonal"
         icon="plus"
-        label={t("map.card.addPlace")}
+        label={t("common.addPlace")}
         onPress={handleAdd}
       />
     </Sheet>

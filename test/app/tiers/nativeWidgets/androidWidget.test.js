@@ -5,6 +5,7 @@ import { DAY_MS } from "~/lib/time/durations";
 import { DARK_PALETTE, LIGHT_PALETTE } from "~/theme/palettes";
 import { drawWidgets, registerUpdateHandler } from "~/widgets/android";
 import { writeModel } from "~/widgets/modelStorage";
+import normalizeSpaces from "~test/normalizeSpaces";
 
 import { buildModel, MARINA, STATES, STORM } from "./widgetStates";
 
@@ -22,7 +23,9 @@ async function drawModel(model, width = 160) {
 }
 
 function getTexts({ props, children }) {
-  return props.text ? [props.text.trim()] : children.flatMap(getTexts);
+  return props.text
+    ? [normalizeSpaces(props.text.trim())]
+    : children.flatMap(getTexts);
 }
 
 function sendLauncherEvent(widgetAction, refreshWidgets) {
@@ -70,7 +73,7 @@ it("has a spoken summary", async () => {
   const { light } = await drawModel(buildModel(STORM));
 
   expect(light.props.accessibilityLabel).toBe(
-    "Marina. Closest strike 6.8 miles northeast, at 3:41 PM. As of Jul 2, 3:42 PM",
+    "Marina. Closest strike 6.8 miles northeast, at 3:41\u00a0PM. As of Jul 2, 3:42\u00a0PM",
   );
 });
 

@@ -5,6 +5,7 @@ import { DARK_PALETTE, LIGHT_PALETTE } from "~/theme/palettes";
 import buildTimeline from "~/widgets/ios/buildTimeline";
 import layoutSource from "~/widgets/ios/StrikeWidget";
 import { NOW_MS } from "~test/builders";
+import normalizeSpaces from "~test/normalizeSpaces";
 
 import createExtensionContext from "./createExtensionContext";
 import { buildModel, MARINA, STATES, STORM } from "./widgetStates";
@@ -39,7 +40,8 @@ function listNodes(node) {
 function getTexts(tree) {
   return listNodes(tree)
     .map((node) => node.props.text)
-    .filter((text) => text && text !== "Age");
+    .filter((text) => text && text !== "Age")
+    .map(normalizeSpaces);
 }
 
 const findAge = (tree) => listNodes(tree).find((node) => node.props.date);

@@ -11,8 +11,8 @@ import * as iosWidgets from "~/widgets/ios";
 import { buildFeed, buildStrike, getIsoTime } from "~test/builders";
 import createFakeApi from "~test/createFakeApi";
 
-import secrets from "../../../../dev/fakes/secrets";
 import { buildModel, MARINA, STORM } from "./widgetStates";
+import secrets from "../../../../dev/fakes/secrets";
 
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1 },

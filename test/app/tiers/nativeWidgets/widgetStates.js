@@ -68,7 +68,7 @@ export const STATES = [
     small: [
       "Last location",
       "No strikes",
-      "within 10 mi\nsince 2:42 PM",
+      "within 10 mi\n2:42 PM – 3:42 PM",
       AS_OF,
     ],
   },
@@ -103,7 +103,7 @@ export const STATES = [
   {
     name: "quiet",
     model: buildModel(),
-    small: ["Marina", "No strikes", "within 10 mi\nsince 2:42 PM", AS_OF],
+    small: ["Marina", "No strikes", "within 10 mi\n2:42 PM – 3:42 PM", AS_OF],
   },
   {
     name: "active after an outage",

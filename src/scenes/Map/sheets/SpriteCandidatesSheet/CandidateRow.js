@@ -5,6 +5,7 @@ import Icon from "~/components/Icon";
 import ListRow from "~/components/ListRow";
 import StrikeSymbol from "~/components/StrikeSymbol";
 import { t } from "~/i18n";
+import { formatAngle } from "~/i18n/formatMeasurements";
 import {
   formatCurrent,
   formatDirection,
@@ -14,7 +15,6 @@ import {
 } from "~/i18n/formatNumbers";
 import { formatAge, formatClockTime } from "~/i18n/formatTimes";
 import getStrikeSymbol from "~/lib/symbols/getStrikeSymbol";
-import { formatAngle } from "~/scenes/CameraAim/formatMeasurements";
 
 export default function CandidateRow({
   candidate: { strike, target },

@@ -1,10 +1,10 @@
 import Caption from "~/components/Caption";
 import IconButton from "~/components/IconButton";
 import Sheet from "~/components/Sheet";
+import LocationPrompt from "~/containers/LocationPrompt";
+import OutdatedLocationBanner from "~/containers/OutdatedLocationBanner";
 import { t } from "~/i18n";
-import { formatSpriteRange } from "~/scenes/CameraAim/formatMeasurements";
-import LocationPrompt from "~/scenes/CameraAim/LocationPrompt";
-import OutdatedLocationBanner from "~/scenes/CameraAim/OutdatedLocationBanner";
+import { formatSpriteRange } from "~/i18n/formatMeasurements";
 import { usePlacesStore } from "~/stores/places";
 
 import SearchResult from "./SearchResult";

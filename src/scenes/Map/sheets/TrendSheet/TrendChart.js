@@ -2,14 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import Caption from "~/components/Caption";
 import { t } from "~/i18n";
-import {
-  formatCount,
-  formatRadius,
-  formatSpokenDistance,
-} from "~/i18n/formatNumbers";
+import { formatRoundedDistance } from "~/i18n/formatMeasurements";
+import { formatCount, formatSpokenDistance } from "~/i18n/formatNumbers";
 import { formatClockTime } from "~/i18n/formatTimes";
 import { BUCKET_DURATION_MS } from "~/lib/status/getObservedTrend";
-import { convertFromKm } from "~/lib/units/distance";
 
 import CountBars from "./CountBars";
 import DistancePlot from "./DistancePlot";
@@ -34,10 +30,7 @@ export default function TrendChart({ proximity, place }) {
   const { trendBuckets: buckets, feed } = proximity;
   const { unit } = place;
   const startMs = Date.parse(buckets[0].start);
-  const searchRadius = formatRadius({
-    radiusValue: Math.round(convertFromKm(SEARCH_RADIUS_KM, unit)),
-    unit,
-  });
+  const searchRadius = formatRoundedDistance(SEARCH_RADIUS_KM, unit);
 
   return (
     <View

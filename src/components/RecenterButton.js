@@ -4,13 +4,13 @@ import Card from "~/components/Card";
 import IconButton from "~/components/IconButton";
 import { t } from "~/i18n";
 
-export default function RecenterButton({ place, onPress }) {
+export default function RecenterButton({ place, onPress, style }) {
   return (
-    <Card isFloating style={styles.card}>
+    <Card isFloating style={[styles.card, style]}>
       <IconButton
         icon="crosshairs-gps"
         color="primary"
-        label={t("map.recenter", { name: place.name })}
+        label={t("common.recenter", { name: place.name })}
         onPress={onPress}
       />
     </Card>
@@ -18,12 +18,5 @@ export default function RecenterButton({ place, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: "flex-end",
-    marginTop: "auto",
-    marginRight: 12,
-    marginBottom: 8,
-    padding: 0,
-    borderRadius: 25,
-  },
+  card: { padding: 0, borderRadius: 25 },
 });

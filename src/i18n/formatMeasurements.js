@@ -1,9 +1,10 @@
-import { t } from "~/i18n";
 import {
   MAX_SPRITE_DISTANCE_KM,
   MIN_SPRITE_DISTANCE_KM,
 } from "~/lib/sprites/constants";
 import { convertFromKm } from "~/lib/units/distance";
+
+import { t } from "./index";
 
 /** "18°" */
 export function formatAngle(angleDeg) {

@@ -12,8 +12,8 @@ export default function LocationPrompt() {
     return (
       <EmptyState
         icon="crosshairs-gps"
-        title={t("map.card.locating.title")}
-        body={t("map.card.locating.body")}
+        title={t("common.locating.title")}
+        body={t("common.locating.body")}
       />
     );
   }
