@@ -13,6 +13,7 @@ import useAnnouncement from "./useAnnouncement";
 const TONE_COLORS = {
   neutral: {
     container: "surfaceVariant",
+    border: "outlineVariant",
     content: "onSurface",
     action: "primary",
   },
@@ -43,7 +44,13 @@ export default function Banner({
   return (
     <Animated.View
       entering={FadeIn}
-      style={[styles.banner, { backgroundColor: colors[toneColors.container] }]}
+      style={[
+        styles.banner,
+        {
+          backgroundColor: colors[toneColors.container],
+          borderColor: colors[toneColors.border ?? toneColors.container],
+        },
+      ]}
     >
       <Icon name={icon} size={18} color={toneColors.content} />
       <Text
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: 4,
     borderRadius: 14,
+    borderWidth: 1,
   },
   message: { flex: 1, padding: 8 },
   action: { justifyContent: "center", paddingHorizontal: 8 },

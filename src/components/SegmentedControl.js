@@ -13,18 +13,14 @@ export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option, index) => (
+      {options.map((option) => (
         <Touchable
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
           accessibilityHint={label}
           onPress={() => onChange(option.value)}
-          style={[
-            styles.segment,
-            index > 0 && styles.divided,
-            option.value === value && styles.selected,
-          ]}
+          style={[styles.segment, option.value === value && styles.selected]}
         >
           <Text
             variant="labelMedium"
@@ -41,8 +37,12 @@ export default function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
+  // The gaps draw the dividers, also between the rows that large text needs.
   group: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 1,
+    backgroundColor: colors.outlineVariant,
     overflow: "hidden",
     borderRadius: 25,
     borderWidth: 1,
@@ -53,8 +53,8 @@ const useStyles = defineStyles(({ colors }) => ({
     flexShrink: 1,
     justifyContent: "center",
     paddingHorizontal: 12,
+    backgroundColor: colors.surface,
   },
-  divided: { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant },
   selected: { backgroundColor: colors.primaryContainer },
   label: { fontSize: 14 },
 }));

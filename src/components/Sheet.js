@@ -94,6 +94,9 @@ const useStyles = defineStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    marginHorizontal: -1,
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 24px ${colors.shadow}`,
   },

@@ -1,8 +1,10 @@
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-const MIN_REGULAR_WIDTH_DP = 360;
+const MIN_REGULAR_WIDTH_DP = 330;
 
-/** True on the smallest phones, where decoration gives way to text. */
+/** True on small phones and with large text, where decoration gives way to text. */
 export default function useIsNarrow() {
-  return useSafeAreaFrame().width < MIN_REGULAR_WIDTH_DP;
+  const { fontScale } = useWindowDimensions();
+  return useSafeAreaFrame().width / fontScale < MIN_REGULAR_WIDTH_DP;
 }

@@ -47,7 +47,7 @@ export function getPermissionBlocker({ notificationPermission }) {
   return reason ? createBlocker(reason) : null;
 }
 
-export function getRegistrationBlocker(place, conditions) {
+function getRegistrationBlocker(place, conditions) {
   const { acceptedPlaces, maxSavedPlaces, hasRegistrationFailed } = conditions;
   // Until the server learns that an earlier place was deleted, it still counts
   // this one as over the limit.

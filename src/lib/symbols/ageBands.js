@@ -23,5 +23,3 @@ export const STALE_BAND = {
   color: STALE_COLOR,
   onColor: EDGE_COLOR,
 };
-
-export default AGE_BANDS;

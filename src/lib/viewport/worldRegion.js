@@ -4,6 +4,4 @@
  *
  * @type {import("./types").Region}
  */
-export const WORLD_REGION = { lat: 20, lon: -35, latDelta: 100, lonDelta: 360 };
-
-export default WORLD_REGION;
+export default { lat: 20, lon: -35, latDelta: 100, lonDelta: 360 };

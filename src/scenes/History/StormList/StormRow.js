@@ -1,15 +1,14 @@
-import { useWindowDimensions, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { View } from "react-native";
 
 import Button from "~/components/Button";
 import Caption from "~/components/Caption";
 import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
+import useIsNarrow from "~/components/useIsNarrow";
 import { t } from "~/i18n";
 import { formatStormSize } from "~/i18n/formatStorms";
 import { defineStyles } from "~/theme";
 
-const MIN_LABELED_WIDTH_DP = 360;
 const MAX_BAR_WIDTH_DP = 168;
 
 /**
@@ -25,9 +24,7 @@ export default function StormRow({
   onReplay,
 }) {
   const styles = useStyles();
-  const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
-  const hasButtonLabel = !isMinor && width / fontScale >= MIN_LABELED_WIDTH_DP;
+  const hasButtonLabel = !useIsNarrow() && !isMinor;
   const buttonProps = {
     icon: accessKind === "spent" ? "lock-outline" : "play",
     "aria-label": t("history.storms.replayLabel", { period }),

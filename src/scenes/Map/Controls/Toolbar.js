@@ -33,7 +33,11 @@ function ToolbarButton({ name, icon, badgeCount = 0, onOpenSheet }) {
       ) : (
         <Icon name={icon} size={20} color="primary" />
       )}
-      <Text variant="labelMedium" color={hasBadge ? "primary" : "onSurface"}>
+      <Text
+        variant="labelMedium"
+        maxFontSizeMultiplier={1.5}
+        color={hasBadge ? "primary" : "onSurface"}
+      >
         {label}
       </Text>
     </Touchable>
