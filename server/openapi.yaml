@@ -498,7 +498,7 @@ components:
           maxItems: 12
           items: { $ref: "#/components/schemas/TrendBucket" }
         lastStrikeAt:
-          description: The latest strike of the last 60 minutes within the radius. A registered place keeps an older one while it is active.
+          description: The latest strike of the last 60 minutes within the radius. After an outage it can be older, until 30 minutes of unbroken coverage have followed it.
           $ref: "#/components/schemas/NullableTimestamp"
         quietAt:
           description: 30 minutes after the later of `lastStrikeAt` and `feed.coveredSince`. Null without `lastStrikeAt`, and once `feed.coveredUntil` has reached it.

@@ -2,6 +2,11 @@ export default function createCoverageRepository(database) {
   const selectLatest = database.prepare(`
     SELECT start_ms AS startMs, end_ms AS endMs FROM coverage_intervals
     WHERE start_ms <= ? ORDER BY start_ms DESC LIMIT 1`);
+  const selectLatestEnd = database
+    .prepare(
+      "SELECT max(end_ms) FROM coverage_intervals WHERE end_ms - start_ms >= ?",
+    )
+    .pluck();
   const deleteOverlapping = database.prepare(`
     DELETE FROM coverage_intervals WHERE start_ms <= @endMs AND end_ms >= @startMs
     RETURNING start_ms AS startMs, end_ms AS endMs`);
@@ -13,6 +18,9 @@ export default function createCoverageRepository(database) {
   );
 
   return {
+    /** Returns the end of the latest interval of at least `minDurationMs`, or null. */
+    findLatestEndMs: (minDurationMs) => selectLatestEnd.get(minDurationMs),
+
     /** Returns the last interval that starts at or before `timeMs`, or null. */
     findLatestInterval: (timeMs = Infinity) => selectLatest.get(timeMs) ?? null,
 

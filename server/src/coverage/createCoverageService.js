@@ -29,6 +29,7 @@ export default function createCoverageService({
   return {
     isLive,
     getLatestInterval: () => latestInterval,
+    findLatestEndMs: coverageRepository.findLatestEndMs,
 
     /** Adds the part of the period that is not in the future. */
     addInterval(startMs, endMs) {

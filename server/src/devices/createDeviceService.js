@@ -42,7 +42,7 @@ export default function createDeviceService({
 
   function getPlaceStatus({ placeKey, ...place }) {
     const zone = zoneService.getZone(placeKey);
-    const proximity = proximityService.getProximity(zone, zone.lastStrikeMs);
+    const proximity = proximityService.getProximity(zone);
     return {
       ...place,
       // A place uploaded while the gazetteer was building has no stored locality.

@@ -1,4 +1,4 @@
-import { getQuietPeriod } from "../alerts/alertRules.js";
+import { getQuietPeriod, QUIET_PERIOD_MS } from "../alerts/alertRules.js";
 import { createCircle } from "../geo/circle.js";
 import getBearingDeg from "../geo/getBearingDeg.js";
 import getDistanceKm from "../geo/getDistanceKm.js";
@@ -39,18 +39,21 @@ export default function createProximityService({
     };
   }
 
-  function findLastStrikeMs(circle, windowStartMs, knownStrikeMs) {
+  function findLastStrikeMs(circle, windowStartMs) {
     const recentMs = recentStrikes.findLatestTimeMs(circle, windowStartMs);
-    if (recentMs !== null || knownStrikeMs === null) return recentMs;
-    // An outage keeps a place active after its strikes have left the window.
+    if (recentMs !== null) return recentMs;
+
+    // An outage keeps a place active after its strikes have left the window:
+    // only those before the last 30 minutes of unbroken coverage have cleared.
+    const startMs =
+      (coverage.findLatestEndMs(QUIET_PERIOD_MS) ?? 0) - QUIET_PERIOD_MS;
+    if (startMs >= windowStartMs) return null;
     const summaries = strikeRepository.findSummaries(circle, {
-      startMs: knownStrikeMs,
+      startMs,
       endMs: windowStartMs,
     });
-    return summaries.reduce(
-      (latestMs, { endMs }) => Math.max(latestMs, endMs),
-      knownStrikeMs,
-    );
+    if (summaries.length === 0) return null;
+    return Math.max(...summaries.map(({ endMs }) => endMs));
   }
 
   function getQuietAtMs(lastStrikeMs) {
@@ -63,8 +66,8 @@ export default function createProximityService({
   }
 
   return {
-    /** Returns the API's Proximity. `knownStrikeMs` is the stored strike time of an active place. */
-    getProximity({ lat, lon, radiusKm }, knownStrikeMs = null) {
+    /** Returns the API's Proximity. */
+    getProximity({ lat, lon, radiusKm }) {
       const nowMs = clock.now();
       const startMs = nowMs - RECENT_WINDOW_MS;
       const searchCircle = createCircle({
@@ -78,7 +81,7 @@ export default function createProximityService({
       const recentBuckets = buckets.filter(
         (bucket) => bucket.startMs >= nowMs - RECENT_CLOSEST_WINDOW_MS,
       );
-      const lastStrikeMs = findLastStrikeMs(circle, startMs, knownStrikeMs);
+      const lastStrikeMs = findLastStrikeMs(circle, startMs);
       return {
         closestStrike: describeClosestStrike(buckets, circle),
         recentClosestStrike: describeClosestStrike(recentBuckets, circle),

@@ -125,6 +125,26 @@ describe("GET /proximity", () => {
     });
   });
 
+  it("keeps the countdown of a strike that a gap has carried out of the last hour", async () => {
+    const server = await setUpStrikes([[-20, 8]]);
+    server.moveClock({ minutes: 55 });
+    server.feed.reconnect();
+
+    expect(await getProximity(server)).toMatchObject({
+      closestStrike: null,
+      lastStrikeAt: getMinuteTimestamp(-20),
+      quietAt: getMinuteTimestamp(85),
+    });
+  });
+
+  it("starts no countdown after a gap for a strike that had already cleared", async () => {
+    const server = await setUpStrikes([[-40, 8]]);
+    server.moveClock({ minutes: 55 });
+    server.feed.reconnect();
+
+    expect(await getProximity(server)).toMatchObject({ quietAt: null });
+  });
+
   it("restarts the countdown when coverage resumes after a gap", async () => {
     const server = await setUpStrikes([[-20, 8]]);
     server.moveClock({ minutes: 5 });
