@@ -19,11 +19,12 @@ export function formatStrikeText(push, { street, locality }) {
   const direction = getCompassPoint(push.bearingDeg);
   const time = formatClockTime(push.occurredAtMs, push);
   const address = [street, locality].filter(Boolean).join(", ");
+  const detection = address
+    ? `Detected at ${time} near ${address}`
+    : `Detected at ${time}`;
   return {
     title: `Lightning ${distance} ${push.unit} ${direction} of ${formatPlace(push)}`,
-    body: address
-      ? `Detected at ${time} near ${address}.`
-      : `Detected at ${time}.`,
+    body: `${detection}. If you hear thunder, go indoors.`,
   };
 }
 
@@ -33,6 +34,6 @@ export function formatAllClearText(push) {
   const end = formatClockTime(push.occurredAtMs, push);
   return {
     title: `All-clear for ${formatPlace(push)}`,
-    body: `No lightning detected within ${push.radiusValue} ${push.unit} for 30 minutes (${start} to ${end}). Keep following official alerts.`,
+    body: `No lightning detected within ${push.radiusValue} ${push.unit} for 30 minutes (${start} to ${end}). If you hear thunder, stay indoors.`,
   };
 }

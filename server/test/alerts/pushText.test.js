@@ -19,7 +19,7 @@ describe("alert text", () => {
   it("names the distance, direction, place, time and street", async () => {
     expect(await getAlertMessage({})).toMatchObject({
       title: "Lightning 8.0 km NE of Marina",
-      body: "Detected at 2:00 PM near Bayshore Boulevard, Tampa.",
+      body: "Detected at 2:00 PM near Bayshore Boulevard, Tampa. If you hear thunder, go indoors.",
     });
   });
 
@@ -83,7 +83,7 @@ describe("alert text", () => {
     await server.ingestStrikes([buildStrike()]);
 
     expect(server.push.sentMessages).toMatchObject([
-      { body: "Detected at 2:00 PM." },
+      { body: "Detected at 2:00 PM. If you hear thunder, go indoors." },
     ]);
   });
 });
@@ -97,7 +97,7 @@ describe("all-clear text", () => {
 
     expect(server.push.sentMessages.at(-1)).toMatchObject({
       title: "All-clear for Marina",
-      body: "No lightning detected within 10 km for 30 minutes (2:00 PM to 2:30 PM). Keep following official alerts.",
+      body: "No lightning detected within 10 km for 30 minutes (2:00 PM to 2:30 PM). If you hear thunder, stay indoors.",
     });
   });
 });
