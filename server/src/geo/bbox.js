@@ -54,7 +54,7 @@ export function isPointInBbox({ lat, lon }, [west, south, east, north]) {
 }
 
 /** Returns true when `inner` lies wholly inside `outer`. A bbox 360° wide has no east or west edge. */
-export function isBboxInBbox(inner, outer) {
+function isBboxInBbox(inner, outer) {
   const [innerWest, innerSouth, innerEast, innerNorth] = inner;
   const [outerWest, outerSouth, outerEast, outerNorth] = outer;
   if (innerSouth < outerSouth || innerNorth > outerNorth) return false;

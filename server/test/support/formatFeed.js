@@ -25,7 +25,7 @@ export function formatUalf(strikes) {
   return strikes.map(formatUalfRecord).join("");
 }
 
-export function formatJson(strikes) {
+function formatJson(strikes) {
   return JSON.stringify(
     strikes.map(({ timeMs, ...fields }) => ({
       ...fields,
@@ -58,7 +58,7 @@ export function formatWfsCollection(members, numberReturned = members.length) {
     </wfs:FeatureCollection>`;
 }
 
-export function formatWfs(strikes) {
+function formatWfs(strikes) {
   const formatList = (formatTuple) => strikes.map(formatTuple).join("\n");
   const member = formatWfsMember({
     positionList: formatList(
