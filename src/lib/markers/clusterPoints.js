@@ -12,7 +12,10 @@ const ADJACENT_RADIUS = 1.5;
 const COVERED_RADIUS = 2.3;
 const CLUSTER_RADIUS = 3.9;
 
-const ADJACENT_NEIGHBORHOOD = getNeighborhood(ADJACENT_RADIUS);
+// Half of the neighbours, so that each pair of adjacent cells is visited once.
+const FORWARD_OFFSETS = getNeighborhood(ADJACENT_RADIUS)
+  .map(({ offset }) => offset)
+  .filter((offset) => offset > 0);
 const CLUSTER_NEIGHBORHOOD = getNeighborhood(CLUSTER_RADIUS);
 
 const isCrowded = (cell) => cell.adjacentCount >= MIN_CLUSTER_COUNT;
@@ -20,7 +23,7 @@ const isCrowded = (cell) => cell.adjacentCount >= MIN_CLUSTER_COUNT;
 function createCell(index, point) {
   return {
     index,
-    points: [],
+    points: [point],
     newestPoint: point,
     adjacentCount: 0,
     cluster: null,
@@ -28,34 +31,41 @@ function createCell(index, point) {
   };
 }
 
+function addPoint(cell, point) {
+  cell.points.push(point);
+  if (isNewer(point.strike, cell.newestPoint.strike)) cell.newestPoint = point;
+}
+
 /** `adjacentCount` counts the strikes in a cell and the eight around it. */
 function groupByCell(points, grid) {
   const cells = new Map();
   for (const point of points) {
     const index = grid.getCellIndex(point);
-    if (!cells.has(index)) cells.set(index, createCell(index, point));
     const cell = cells.get(index);
-    cell.points.push(point);
-    if (isNewer(point.strike, cell.newestPoint.strike))
-      cell.newestPoint = point;
+    if (cell) addPoint(cell, point);
+    else cells.set(index, createCell(index, point));
   }
 
   for (const cell of cells.values()) {
-    for (const { offset } of ADJACENT_NEIGHBORHOOD) {
-      cell.adjacentCount += cells.get(cell.index + offset)?.points.length ?? 0;
+    cell.adjacentCount += cell.points.length;
+    for (const offset of FORWARD_OFFSETS) {
+      const neighbor = cells.get(cell.index + offset);
+      if (!neighbor) continue;
+      cell.adjacentCount += neighbor.points.length;
+      neighbor.adjacentCount += cell.points.length;
     }
   }
   return cells;
 }
 
 /**
- * Returns the crowded cells, densest first. Densities are compared as powers
- * of two and ties are broken by hash, so a change in one cell seldom reorders
- * the list and moves only nearby clusters.
+ * Returns the possible centres, densest first: crowded cells with more than one
+ * strike. Densities are compared as powers of two and ties are broken by hash,
+ * so a change in one cell seldom reorders the list and moves only nearby clusters.
  */
 function rankCrowdedCells(cells, grid) {
   return [...cells.values()]
-    .filter(isCrowded)
+    .filter((cell) => isCrowded(cell) && cell.points.length > 1)
     .map((cell) => ({
       cell,
       level: Math.floor(Math.log2(cell.adjacentCount / MIN_CLUSTER_COUNT)),
@@ -88,7 +98,7 @@ function createClusters(cells, grid) {
 /** Returns the points of `cell` that its cluster does not count. */
 function getSinglePoints(cell, nowMs) {
   if (cell.clusterDistance <= COVERED_RADIUS) return [];
-  if (!isCrowded(cell)) return cell.points;
+  if (!cell.cluster || !isCrowded(cell)) return cell.points;
 
   // The gap between two count circles must not look free of fresh strikes.
   const isFresh = getAgeBand(cell.newestPoint.strike, nowMs).index === 0;

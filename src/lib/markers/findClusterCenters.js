@@ -25,6 +25,8 @@ export default function findClusterCenters(rankedCells, radius) {
     maxZoom: 0,
     extent: ROW_STRIDE,
     radius,
+    // Small leaves make each neighbour search compare fewer cells.
+    nodeSize: 16,
     // With a reducer, a cluster starts from the properties of its first point.
     reduce: () => {},
   });
