@@ -1,11 +1,13 @@
+import { setTimeout } from "node:timers/promises";
 import { EVENT_RETENTION_MS } from "../alerts/createAlertLog.js";
 import createJob from "../jobs/createJob.js";
-import createTimeSlicer from "../jobs/createTimeSlicer.js";
 import { STRIKE_RETENTION_MS } from "../strikes/constants.js";
 import { DAY_MS, MINUTE_MS } from "../time/durations.js";
 
 const INACTIVE_DEVICE_RETENTION_MS = 180 * DAY_MS;
 const ROWS_PER_TRANSACTION = 200;
+// Deleting at full speed saturates the disk, which stalls every other query.
+const BATCH_PAUSE_MS = 25;
 
 /** Creates the job that deletes expired rows, in transactions short enough not to delay alerts. */
 export default function createPruningJob(services) {
@@ -18,14 +20,13 @@ export default function createPruningJob(services) {
   ];
 
   async function pruneExpiredRows(signal) {
-    const timeSlicer = createTimeSlicer(signal);
     recentStrikes.evictExpired();
     for (const [repository, retentionMs] of policies) {
       const cutoffMs = clock.now() - retentionMs;
       const deleteBatch = () =>
         repository.deleteExpired(cutoffMs, ROWS_PER_TRANSACTION);
       while (database.runTransaction(deleteBatch) === ROWS_PER_TRANSACTION) {
-        await timeSlicer.yieldIfDue();
+        await setTimeout(BATCH_PAUSE_MS, null, { signal });
       }
     }
   }
