@@ -1,3 +1,6 @@
+const { availableParallelism } = require("node:os");
+
+const MAX_WORKER_COUNT = 4;
 const ES_MODULE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -33,4 +36,7 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // The first test of a file also pays for transforming its lazy imports.
   testTimeout: 120_000,
+  // On two cores the default is one process, whose heap grows with each file.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  workerIdleMemoryLimit: "1GB",
 };
