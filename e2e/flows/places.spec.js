@@ -111,7 +111,7 @@ test("acceptance check 4: one push arrives with the app closed, and its tap cent
 }) => {
   const position = await findQuietPosition(devServer);
   const place = { ...MARINA, ...position, radiusValue: 10, unit: "km" };
-  const firstLaunch = new AppPage(await context.newPage());
+  const firstLaunch = new AppPage(await context.newPage(), test.info());
   const token = await openPlaces(firstLaunch, { savedPlaces: [place] });
   await firstLaunch.page.close();
 
