@@ -1,8 +1,8 @@
-import { useCallback, useEffect } from "react";
+import { useCallback } from "react";
 
-import useIsForeground from "~/hooks/useIsForeground";
 import useLocatedPlaces from "~/hooks/useLocatedPlaces";
 import usePolling from "~/hooks/usePolling";
+import useStatusReset from "~/hooks/useStatusReset";
 import { getPlaceCircle } from "~/lib/places/circle";
 import { fetchProximity } from "~/network/proximity";
 import { fetchClockOffsetMs } from "~/network/time";
@@ -36,16 +36,11 @@ async function pollProximity(places, signal) {
 /** Polls server time and every place's proximity, whatever the map shows. */
 export default function useProximityPolling() {
   const places = useLocatedPlaces();
-  const isForeground = useIsForeground();
 
   const poll = useCallback(
     ({ signal }) => pollProximity(places, signal),
     [places],
   );
   usePolling("proximity", poll);
-
-  // Data is no longer live once polling stops.
-  useEffect(() => {
-    if (isForeground) return () => setProximityStatus("loading");
-  }, [isForeground]);
+  useStatusReset(setProximityStatus);
 }

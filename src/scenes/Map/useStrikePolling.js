@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
-import useIsForeground from "~/hooks/useIsForeground";
 import usePolling from "~/hooks/usePolling";
+import useStatusReset from "~/hooks/useStatusReset";
 import useTierLimits from "~/hooks/useTierLimits";
 import getQueryBbox from "~/lib/strikes/getQueryBbox";
 import getSpanKm from "~/lib/viewport/getSpanKm";
@@ -54,12 +54,7 @@ export default function useStrikePolling({ region, bbox }) {
     [query, isSnapshot, isMetered],
   );
   usePolling("strikes", poll);
-
-  // Data is no longer live once polling stops.
-  const isForeground = useIsForeground();
-  useEffect(() => {
-    if (isForeground) return () => setStrikesStatus("loading");
-  }, [isForeground]);
+  useStatusReset(setStrikesStatus);
 
   const isExhausted = useUsageStore(hasNoRefreshes) && isMetered;
   const hasStopped = useStrikesStore((state) => state.dataStatus === "paused");
